@@ -1,0 +1,12 @@
+const onNode = {
+  testEnvironment: 'node',
+  transform: {'\\.[jt]s$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
+  setupFiles: ['<rootDir>/test/support/seedProperties.ts'],
+};
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {...onNode, displayName: 'rules', roots: ['<rootDir>/test/rules']},
+  ],
+};
