@@ -1,0 +1,27 @@
+import type {Fix} from '@turnout/contract';
+
+export type LocationPermission = 'granted' | 'denied' | 'undecided';
+
+export type LocationFailure = 'denied' | 'unavailable' | 'timeout';
+
+export class LocationError extends Error {
+  readonly reason: LocationFailure;
+
+  constructor(reason: LocationFailure) {
+    super(`No position: ${reason}`);
+    this.name = 'LocationError';
+    this.reason = reason;
+  }
+}
+
+export interface LocationService {
+  /**
+   * A fresh, high-accuracy position, asking for permission if need be.
+   * Rejects with a LocationError.
+   */
+  getFix(): Promise<Fix>;
+  /** Never prompts. */
+  getPermission(): Promise<LocationPermission>;
+  /** Absent where an app cannot open the system's settings. */
+  openSettings?: () => Promise<void>;
+}
