@@ -1,0 +1,100 @@
+import * as z from 'zod';
+import {
+  appConfigSchema,
+  passwordChangeSchema,
+  passwordCheckSchema,
+  postalCodeSchema,
+  postalPlaceSchema,
+  profileChangesSchema,
+  resetRequestSchema,
+  resetSchema,
+  sessionSchema,
+  signInSchema,
+  signUpSchema,
+  userSchema,
+} from '../schemas/accounts';
+import type {EndpointGroup} from './Endpoint';
+
+export const accountEndpoints = {
+  getConfig: {
+    method: 'GET',
+    path: '/config',
+    summary: 'The operator’s settings for the app',
+    public: true,
+    response: appConfigSchema,
+  },
+  signUp: {
+    method: 'POST',
+    path: '/auth/sign-up',
+    summary: 'Create an account',
+    public: true,
+    body: signUpSchema,
+    response: sessionSchema,
+    creates: true,
+  },
+  signIn: {
+    method: 'POST',
+    path: '/auth/sign-in',
+    summary: 'Sign in',
+    public: true,
+    body: signInSchema,
+    response: sessionSchema,
+  },
+  signOut: {
+    method: 'POST',
+    path: '/auth/sign-out',
+    summary: 'End this session and forget the push token',
+  },
+  requestReset: {
+    method: 'POST',
+    path: '/auth/reset-request',
+    summary: 'Mail a reset code, if the account exists',
+    public: true,
+    body: resetRequestSchema,
+  },
+  resetPassword: {
+    method: 'POST',
+    path: '/auth/reset',
+    summary: 'Set a password with a reset code; ends every earlier session',
+    public: true,
+    body: resetSchema,
+    response: sessionSchema,
+  },
+  changePassword: {
+    method: 'POST',
+    path: '/auth/password',
+    summary: 'Change the password and sign other devices out',
+    body: passwordChangeSchema,
+  },
+  getMe: {
+    method: 'GET',
+    path: '/me',
+    summary: 'The signed-in user',
+    response: userSchema,
+  },
+  updateMe: {
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change the profile',
+    body: profileChangesSchema,
+    response: userSchema,
+  },
+  deleteMe: {
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Delete the account and everything personal',
+    body: passwordCheckSchema,
+  },
+  resendConfirmation: {
+    method: 'POST',
+    path: '/me/confirmation',
+    summary: 'Mail the address confirmation again',
+  },
+  findPostalCode: {
+    method: 'GET',
+    path: '/postal-codes',
+    summary: 'The place that a postal code names',
+    query: z.object({code: postalCodeSchema}),
+    response: z.object({match: postalPlaceSchema.nullable()}),
+  },
+} as const satisfies EndpointGroup;

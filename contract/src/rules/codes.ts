@@ -1,0 +1,38 @@
+// Crockford's base 32 has no letter that reads like a digit.
+const alphabet = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+
+export const codeLength = 10;
+export const codePattern = /^[0-9A-Z]{5}-[0-9A-Z]{5}$/;
+
+function withDash(symbols: string): string {
+  return `${symbols.slice(0, 5)}-${symbols.slice(5)}`;
+}
+
+/** A code that people can read out and type, from `codeLength` random bytes. */
+export function codeFrom(randomBytes: Uint8Array): string {
+  return withDash(
+    Array.from(randomBytes, byte => alphabet[byte % alphabet.length]).join(''),
+  );
+}
+
+/** The stored form of a code as it was typed, or pasted inside its link. */
+export function readCode(typed: string): string {
+  const text = /\/(?:i|invite)\/([\w-]+)/.exec(typed)?.[1] ?? typed;
+  return withDash(
+    text
+      .normalize('NFKC')
+      .toUpperCase()
+      .replace(/[^0-9A-Z]/g, '')
+      .replace(/O/g, '0')
+      .replace(/[IL]/g, '1'),
+  );
+}
+
+/** What to look a postal code up by: as typed, then without a ZIP+4 ending. */
+export function postalLookupKeys(typed: string): string[] {
+  const key = typed
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[\s\u2010-\u2015-]/g, '');
+  return /^\d{9}$/.test(key) ? [key, key.slice(0, 5)] : [key];
+}

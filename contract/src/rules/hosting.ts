@@ -1,0 +1,79 @@
+import {addHours} from 'date-fns/addHours';
+import {startOfMinute} from 'date-fns/startOfMinute';
+import {subMinutes} from 'date-fns/subMinutes';
+import {refuse, refuseIf} from '../errors/ApiError';
+import type {Problem} from '../errors/problems';
+import {limits} from '../limits';
+import type {Category} from '../schemas/events';
+import type {EventDraft} from '../schemas/hosting';
+import type {Venue} from '../schemas/venues';
+import {overlapProblem, type Booking} from './schedule';
+import {freeStarts, seriesDates} from './series';
+import type {Instant} from './time';
+
+export const userCategories: readonly Category[] = ['play', 'training'];
+
+export function latestStart(now: Date): Date {
+  return addHours(now, limits.weeksAhead * 7 * 24);
+}
+
+export function startProblem(start: Instant, now: Date): Problem | null {
+  const instant = new Date(start);
+  if (instant < subMinutes(startOfMinute(now), limits.startGraceMin)) {
+    return {code: 'start_in_past'};
+  }
+  return instant > latestStart(now) ? {code: 'start_too_far'} : null;
+}
+
+export interface HostingFacts {
+  venue: Pick<Venue, 'allowsUserEvents' | 'clubId' | 'timeZone'>;
+  /** Whether the author manages the draft's host club. */
+  managesClub: boolean;
+  /** The author's own upcoming events. */
+  upcomingCount: number;
+  bookings: Booking[];
+}
+
+function hostProblem(
+  draft: EventDraft,
+  {venue, managesClub}: HostingFacts,
+): Problem | null {
+  if (draft.hostClubId === null) {
+    if (!venue.allowsUserEvents) {
+      return {code: 'venue_restricted'};
+    }
+    return userCategories.includes(draft.category)
+      ? null
+      : {code: 'category_for_clubs'};
+  }
+  if (!managesClub) {
+    return {code: 'not_club_manager'};
+  }
+  if (venue.clubId !== draft.hostClubId) {
+    return {code: 'not_club_venue'};
+  }
+  return draft.inviteOnly ? {code: 'club_event_private'} : null;
+}
+
+/** The starts of the events that a draft creates. Throws if it is refused. */
+export function planStarts(
+  draft: EventDraft,
+  facts: HostingFacts,
+  now: Date,
+): Date[] {
+  const {bookings, venue, upcomingCount} = facts;
+  refuseIf(
+    hostProblem(draft, facts) ??
+      startProblem(draft.start, now) ??
+      overlapProblem(draft, bookings, venue.timeZone),
+  );
+  const starts = freeStarts(
+    seriesDates(draft, draft.repeatWeeks ?? 1, bookings, venue.timeZone),
+  );
+  starts.forEach(start => refuseIf(startProblem(start, now)));
+  const hosted = upcomingCount + starts.length;
+  if (draft.hostClubId === null && hosted > limits.upcomingEventsPerHost) {
+    refuse('too_many_events');
+  }
+  return starts;
+}

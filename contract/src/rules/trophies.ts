@@ -1,0 +1,32 @@
+import {
+  trophyKinds,
+  trophyTiers,
+  type PointKind,
+  type TrophyKind,
+  type TrophySlot,
+  type TrophyTier,
+} from '../schemas/progress';
+import {pointsOf, type PointTotals} from './points';
+
+export const trophyThresholds: Record<TrophyTier, number> = {
+  bronze: 1_000,
+  silver: 5_000,
+  gold: 20_000,
+};
+
+export const trophyPointKinds: Record<TrophyKind, PointKind> = {
+  player: 'play',
+  influencer: 'influence',
+  supporter: 'support',
+};
+
+export function trophiesCrossed(
+  before: PointTotals,
+  after: PointTotals,
+): TrophySlot[] {
+  const reaches = (totals: PointTotals, {kind, tier}: TrophySlot): boolean =>
+    pointsOf(totals, trophyPointKinds[kind]) >= trophyThresholds[tier];
+  return trophyKinds
+    .flatMap(kind => trophyTiers.map(tier => ({kind, tier})))
+    .filter(slot => reaches(after, slot) && !reaches(before, slot));
+}
