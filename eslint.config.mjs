@@ -36,6 +36,7 @@ const phoneLibraries = [
   'react-native-date-picker',
   'react-native-geolocation-service',
   'react-native-maps',
+  'react-native-permissions',
   'react-native-share',
 ];
 
