@@ -1,0 +1,23 @@
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const {withNativeWind} = require('nativewind/metro');
+
+const defaults = getDefaultConfig(__dirname);
+const {assetExts, sourceExts} = defaults.resolver;
+
+const svgAsComponents = {
+  transformer: {
+    babelTransformerPath:
+      require.resolve('react-native-svg-transformer/react-native'),
+  },
+  resolver: {
+    assetExts: assetExts.filter(extension => extension !== 'svg'),
+    sourceExts: [...sourceExts, 'svg'],
+  },
+};
+
+module.exports = withNativeWind(mergeConfig(defaults, svgAsComponents), {
+  input: './global.css',
+  inlineRem: 16,
+  // declarations.d.ts already refers to NativeWind's types.
+  disableTypeScriptGeneration: true,
+});

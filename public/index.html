@@ -1,0 +1,18 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta name="color-scheme" content="light dark" />
+    <meta
+      name="description"
+      content="Find sport nearby, check in, and earn a point a minute." />
+    <title>Turnout</title>
+  </head>
+  <body>
+    <noscript>Turnout needs JavaScript. Turn it on and reload.</noscript>
+    <main id="root"></main>
+  </body>
+</html>

@@ -1,0 +1,42 @@
+/* The page around the app. Phones get their fonts from the native projects. */
+
+@font-face {
+  font-family: Poppins-Regular;
+  src: url('../assets/fonts/Poppins-Regular.woff2') format('woff2');
+  font-display: swap;
+}
+
+@font-face {
+  font-family: Poppins-SemiBold;
+  src: url('../assets/fonts/Poppins-SemiBold.woff2') format('woff2');
+  font-display: swap;
+}
+
+@font-face {
+  font-family: Poppins-Bold;
+  src: url('../assets/fonts/Poppins-Bold.woff2') format('woff2');
+  font-display: swap;
+}
+
+html,
+body {
+  height: 100%;
+  overflow: hidden;
+  background: rgb(var(--color-hairline));
+  -webkit-font-smoothing: antialiased;
+}
+
+#root {
+  position: relative;
+  display: flex;
+  height: 100%;
+  max-width: theme('maxWidth.app');
+  margin: 0 auto;
+  overflow: clip;
+  background: rgb(var(--color-page));
+}
+
+:focus-visible {
+  outline: 2px solid rgb(var(--color-link));
+  outline-offset: 2px;
+}
