@@ -7,7 +7,7 @@ export interface Reminder extends LocalNotification {
 }
 
 export interface AlertService {
-  /** Prompts only the first time. Says whether notifications may be shown. */
+  /** Prompts unless the user has decided. Says whether alerts may be shown. */
   requestPermission(): Promise<boolean>;
   /** Hears the path of a tapped notification, even one that launched the app. */
   onOpen: Subscribe<string>;

@@ -11,7 +11,7 @@ export interface SharedLink {
  */
 export type ShareOutcome = 'shared' | 'copied' | 'dismissed';
 
-export interface CalendarEntry {
+export interface CalendarFile {
   /** Names the file. */
   title: string;
   ics: string;
@@ -20,5 +20,5 @@ export interface CalendarEntry {
 export interface SharingService {
   shareLink(link: SharedLink): Promise<ShareOutcome>;
   copy(text: string): Promise<void>;
-  addToCalendar(entry: CalendarEntry): Promise<void>;
+  addToCalendar(file: CalendarFile): Promise<void>;
 }

@@ -1,12 +1,13 @@
+import type {LocalDay, LocalTime} from '@turnout/contract';
 import type {ComponentType} from 'react';
 
+/** All by the venue's wall clock, so the device's time zone never matters. */
 export interface TimePickerProps {
-  /** What the clock at the venue reads, as `yyyy-MM-dd'T'HH:mm`. */
-  value: string;
-  /** The first and last days that can be picked, as `yyyy-MM-dd`. */
-  minDay: string;
-  maxDay: string;
-  onChange(value: string): void;
+  value: LocalTime;
+  /** The first and last days that can be picked. */
+  minDay: LocalDay;
+  maxDay: LocalDay;
+  onChange(value: LocalTime): void;
 }
 
 /** Inline, so the screen supplies the sheet around it and the Done button. */

@@ -1,0 +1,14 @@
+import type {NetworkService} from '../network';
+
+export const browserNetwork: NetworkService = {
+  subscribe(listener) {
+    const report = (): void => listener(navigator.onLine);
+    window.addEventListener('online', report);
+    window.addEventListener('offline', report);
+    report();
+    return () => {
+      window.removeEventListener('online', report);
+      window.removeEventListener('offline', report);
+    };
+  },
+};
