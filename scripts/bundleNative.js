@@ -1,0 +1,66 @@
+// Makes the JavaScript half of both release builds, as Gradle and Xcode would,
+// so that it can be checked with Node alone.
+const {execFile} = require('node:child_process');
+const {mkdir, stat} = require('node:fs/promises');
+const {promisify} = require('node:util');
+
+const run = promisify(execFile);
+
+const OUTPUT = 'dist/native';
+const BUDGET_MB = 8;
+const HERMES_BINARIES = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+
+async function bundle(platform) {
+  await run(process.execPath, [
+    'node_modules/react-native/cli.js',
+    'bundle',
+    `--platform=${platform}`,
+    '--entry-file=index.js',
+    '--dev=false',
+    // Hermes does better than a minifier, and takes less time.
+    '--minify=false',
+    `--bundle-output=${OUTPUT}/${platform}.bundle`,
+    `--sourcemap-output=${OUTPUT}/${platform}.bundle.map`,
+    `--assets-dest=${OUTPUT}/${platform}-assets`,
+  ]);
+}
+
+async function compile(platform) {
+  const bytecode = `${OUTPUT}/${platform}.hbc`;
+  await run(
+    require.resolve(
+      `hermes-compiler/hermesc/${HERMES_BINARIES[process.platform]}`,
+    ),
+    [
+      '-O',
+      '-w',
+      '-emit-binary',
+      '-output-source-map',
+      `-out=${bytecode}`,
+      `${OUTPUT}/${platform}.bundle`,
+    ],
+  );
+
+  const megabytes = (await stat(bytecode)).size / 1e6;
+  console.log(`${bytecode}: ${megabytes.toFixed(1)} MB`);
+  if (megabytes > BUDGET_MB) {
+    throw new Error(`${bytecode} is over its budget of ${BUDGET_MB} MB.`);
+  }
+}
+
+async function main() {
+  await mkdir(OUTPUT, {recursive: true});
+  // One Metro at a time, since NativeWind keeps its styles in a shared folder.
+  await bundle('ios');
+  await Promise.all([compile('ios'), bundle('android')]);
+  await compile('android');
+}
+
+main().catch(error => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
