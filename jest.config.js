@@ -1,3 +1,5 @@
+const phoneProject = require('./test/support/phone/project');
+
 const onNode = {
   testEnvironment: 'node',
   transform: {'\\.[jt]s$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
@@ -8,5 +10,7 @@ module.exports = {
   testTimeout: 30_000,
   projects: [
     {...onNode, displayName: 'rules', roots: ['<rootDir>/test/rules']},
+    phoneProject('ios', ['test/app', 'test/device']),
+    phoneProject('android', ['test/device/phone']),
   ],
 };

@@ -1,0 +1,18 @@
+import {NativeModules} from 'react-native';
+import {setUpTests} from 'react-native-reanimated';
+import '../../../global.css';
+import '../../../translations';
+import {nativeModules} from './nativeModules';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+Object.assign(NativeModules, nativeModules);
+setUpTests();
+
+afterEach(() => jest.clearAllMocks());

@@ -1,0 +1,3 @@
+const {StyleSheet} = require('nativewind');
+
+StyleSheet.registerCompiled(require('../../../.cache/native-styles.json'));
