@@ -6,6 +6,7 @@ export * from './errors/problems';
 export * from './rules/activeWeeks';
 export * from './rules/advance';
 export * from './rules/checkIn';
+export * from './rules/clusterGrid';
 export * from './rules/codes';
 export * from './rules/distance';
 export * from './rules/editing';

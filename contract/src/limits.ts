@@ -4,6 +4,8 @@ export const limits = {
   displayName: {min: 2, max: 30},
   postalCode: {min: 0, max: 20},
   avatars: 24,
+  resetCodeMin: 15,
+  resetCodeTries: 5,
 
   title: {min: 3, max: 60},
   description: {min: 0, max: 500},
@@ -26,6 +28,8 @@ export const limits = {
   invitationsPerDay: 200,
   nameSearch: {min: 2, max: 30},
   nameSearchResults: 20,
+  gamesRemembered: 200,
+  pastGames: 5,
   reportNote: {min: 0, max: 500},
 
   bodyBytes: 16_384,

@@ -26,6 +26,14 @@ const table = {
 type Table = typeof table;
 export type EndpointName = keyof Table;
 
+type NamesWith<Trait> = {
+  [Name in EndpointName]: Table[Name] extends Trait ? Name : never;
+}[EndpointName];
+export type PublicEndpointName = NamesWith<{public: true}>;
+export type ReadName = NamesWith<{method: 'GET'}>;
+export type WriteName = Exclude<EndpointName, ReadName>;
+export type PagedName = NamesWith<{query: {shape: {cursor: z.ZodType}}}>;
+
 export const apiPrefix = '/api/v1';
 export const endpoints: Record<EndpointName, Endpoint> = table;
 export const endpointNames = Object.keys(table) as EndpointName[];

@@ -1,4 +1,5 @@
 import type {Earning} from '../schemas/attendance';
+import type {Notice} from '../schemas/notifications';
 import type {TrophySlot} from '../schemas/progress';
 import {levelAt, levelsCrossed} from './levels';
 import {addEarnings, totalPoints, type PointTotals} from './points';
@@ -18,4 +19,21 @@ export function advance(before: PointTotals, earnings: Earning[]): Advance {
     newLevels: levelsCrossed(totalPoints(before), totalPoints(after)),
     newTrophies: trophiesCrossed(before, after),
   };
+}
+
+/** One notice for each level and trophy crossed. */
+export function milestoneNotices({
+  newLevels,
+  newTrophies,
+}: Advance): {targetId: string; notice: Notice}[] {
+  return [
+    ...newLevels.map(level => ({
+      targetId: String(level),
+      notice: {type: 'level_up' as const, level},
+    })),
+    ...newTrophies.map(trophy => ({
+      targetId: `${trophy.kind}:${trophy.tier}`,
+      notice: {type: 'trophy' as const, ...trophy},
+    })),
+  ];
 }

@@ -1,6 +1,12 @@
 import type {Problem} from '../errors/problems';
 import {limits} from '../limits';
-import type {Answer, InviteOutcome} from '../schemas/invitations';
+import type {RegistrationState} from '../schemas/attendance';
+import type {
+  Answer,
+  InvitationState,
+  InviteOutcome,
+  InviteResult,
+} from '../schemas/invitations';
 import {holdsSeat, isBarred, type Standing} from './seats';
 import {overProblem, type TimedEvent} from './time';
 
@@ -15,23 +21,7 @@ export function inviteProblem(
     : overProblem(event, now);
 }
 
-export interface Invitee {
-  isSender: boolean;
-  /** False for an unknown account, or a block with the sender or the host. */
-  reachable: boolean;
-  standing: Standing;
-}
-
-export function inviteOutcome(
-  {isSender, reachable, standing}: Invitee,
-  byOrganizer: boolean,
-): InviteOutcome {
-  if (isSender) {
-    return 'self';
-  }
-  if (!reachable) {
-    return 'unavailable';
-  }
+function outcomeFor(standing: Standing, byOrganizer: boolean): InviteOutcome {
   if (holdsSeat(standing.registration)) {
     return 'already_registered';
   }
@@ -39,6 +29,60 @@ export function inviteOutcome(
     return standing.invitation === 'declined' ? 'declined' : 'already_invited';
   }
   return isBarred(standing) && !byOrganizer ? 'unavailable' : 'invited';
+}
+
+interface StateRow<State> {
+  eventId: string;
+  userId: string;
+  state: State;
+}
+
+export interface InviteFacts<Event> {
+  senderId: string;
+  byOrganizer: boolean;
+  dates: Event[];
+  /** Accounts in good standing with no block towards the sender or the host. */
+  reachableIds: string[];
+  registrations: StateRow<RegistrationState>[];
+  invitations: StateRow<InvitationState>[];
+}
+
+export interface InvitationPlan<Event> extends InviteResult {
+  /** The dates that this person is to be invited to. */
+  dates: Event[];
+}
+
+function planFor<Event extends {id: string}>(
+  userId: string,
+  facts: InviteFacts<Event>,
+): InvitationPlan<Event> {
+  if (userId === facts.senderId) {
+    return {userId, result: 'self', dates: []};
+  }
+  const stateIn = <State>(rows: StateRow<State>[], {id}: Event): State | null =>
+    rows.find(row => row.userId === userId && row.eventId === id)?.state ??
+    null;
+  const outcomeOn = (date: Event): InviteOutcome =>
+    outcomeFor(
+      {
+        registration: stateIn(facts.registrations, date),
+        invitation: stateIn(facts.invitations, date),
+      },
+      facts.byOrganizer,
+    );
+
+  const offered = facts.reachableIds.includes(userId) ? facts.dates : [];
+  const dates = offered.filter(date => outcomeOn(date) === 'invited');
+  const telling = dates[0] ?? offered[0];
+  return {userId, result: telling ? outcomeOn(telling) : 'unavailable', dates};
+}
+
+/** Someone is invited if any date takes them; else the first date says why not. */
+export function planInvitations<Event extends {id: string}>(
+  userIds: string[],
+  facts: InviteFacts<Event>,
+): InvitationPlan<Event>[] {
+  return [...new Set(userIds)].map(userId => planFor(userId, facts));
 }
 
 /** A series invitation counts once; taking one back refunds nothing. */
