@@ -1,0 +1,59 @@
+import type {FastifyBaseLogger} from 'fastify';
+import type {Pool} from 'pg';
+import type {Db} from './db/connection';
+import type {Attempts} from './http/attempts';
+import type {Settings} from './settings';
+import type {JobQueue} from './work/JobQueue';
+
+export interface Clock {
+  now(): Date;
+}
+
+/** What one server process holds for as long as it runs. */
+export interface Resources {
+  settings: Settings;
+  clock: Clock;
+  log: FastifyBaseLogger;
+  pool: Pool;
+  db: Db;
+  jobs: JobQueue;
+  attempts: Attempts;
+  /** Sends a batch of stored notifications to the sockets of every server. */
+  push(batchId: string): void;
+}
+
+/** What a use case works with. The clock is read once, into `now`. */
+export interface Context extends Omit<Resources, 'clock'> {
+  now: Date;
+  afterCommit(effect: () => void): void;
+}
+
+export interface VisitorContext extends Context {
+  address: string;
+}
+
+export interface UserContext extends VisitorContext {
+  userId: string;
+  sessionHash: string;
+}
+
+export function openContext({clock, ...resources}: Resources): Context {
+  return {...resources, now: clock.now(), afterCommit: effect => effect()};
+}
+
+/**
+ * Locks are taken in one order, or they deadlock: the acting user's turn, the
+ * venue, events by id, then users by id.
+ */
+export async function inTransaction<Outer extends Context, Result>(
+  context: Outer,
+  work: (context: Outer) => Promise<Result>,
+): Promise<Result> {
+  const effects: (() => void)[] = [];
+  const afterCommit = (effect: () => void): void => void effects.push(effect);
+  const result = await context.db
+    .transaction()
+    .execute(db => work({...context, db, afterCommit}));
+  effects.forEach(effect => effect());
+  return result;
+}

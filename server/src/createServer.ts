@@ -1,0 +1,72 @@
+import {refuse} from '@turnout/contract';
+import type {FastifyInstance} from 'fastify';
+import {tellFollowers} from './clubs/tellFollowers';
+import {openContext, type Clock, type Resources} from './context';
+import {openDb, openPool} from './db/connection';
+import {migrate} from './db/migrate';
+import {Attempts} from './http/attempts';
+import {createHttpServer} from './http/createHttpServer';
+import {serveApi} from './http/serveApi';
+import {openSockets} from './notifications/sockets';
+import {routes} from './routes';
+import type {Settings} from './settings';
+import {startDueWork} from './work/dueWork';
+import {JobQueue} from './work/JobQueue';
+
+export interface ServerServices {
+  settings: Settings;
+  clock: Clock;
+}
+
+export interface Server {
+  /** Not yet listening. Closing it stops everything. */
+  app: FastifyInstance;
+  resources: Resources;
+  runDueWork(): Promise<void>;
+}
+
+export async function createServer({
+  settings,
+  clock,
+}: ServerServices): Promise<Server> {
+  const pool = openPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
+  const db = openDb(pool);
+  await migrate(db);
+
+  // Attempts are counted from inside transactions. On the same pool, a burst of
+  // those would hold every connection while waiting for one more.
+  const sidePool = openPool(settings.DATABASE_URL, 4);
+  const app = createHttpServer(settings, clock);
+  const sockets = openSockets(app, db, sidePool);
+  const jobs = new JobQueue(sidePool, app.log);
+  const resources: Resources = {
+    settings,
+    clock,
+    log: app.log,
+    pool,
+    db,
+    jobs,
+    attempts: new Attempts(sidePool),
+    push: sockets.push,
+  };
+
+  await jobs.start();
+  await jobs.work('clubNews', job =>
+    tellFollowers(openContext(resources), job),
+  );
+  const dueWork = startDueWork(resources);
+
+  serveApi(app, resources, routes);
+  app.get('/health', async () => {
+    await pool.query('select 1');
+    return {status: 'ok'};
+  });
+  app.setNotFoundHandler(() => refuse('not_found'));
+
+  app.addHook('preClose', sockets.close);
+  app.addHook('onClose', async () => {
+    await Promise.all([dueWork.stop(), jobs.stop()]);
+    await Promise.all([db.destroy(), sidePool.end()]);
+  });
+  return {app, resources, runDueWork: dueWork.run};
+}

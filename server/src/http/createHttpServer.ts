@@ -1,0 +1,38 @@
+import {limits} from '@turnout/contract';
+import {fastify, LogController, type FastifyInstance} from 'fastify';
+import type {Clock} from '../context';
+import type {Settings} from '../settings';
+import {sendError} from './errors';
+import {describeError, logResponse} from './logging';
+
+/** Many clients label a request as JSON even when it has no body. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    {parseAs: 'string'},
+    (request, body, done) =>
+      body ? parseJson(request, body, done) : done(null),
+  );
+}
+
+export function createHttpServer(
+  settings: Settings,
+  clock: Clock,
+): FastifyInstance {
+  const app = fastify({
+    bodyLimit: limits.bodyBytes,
+    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+    logger: {level: settings.LOG_LEVEL, serializers: {err: describeError}},
+    logController: new LogController({disableRequestLogging: true}),
+    frameworkErrors: sendError,
+  });
+  acceptEmptyJson(app);
+  app.setErrorHandler(sendError);
+  app.addHook('onResponse', logResponse);
+  app.addHook('onRequest', async (_request, reply) => {
+    // The app sets its clock by this, so that it shows what the rules will say.
+    reply.header('date', clock.now().toUTCString());
+  });
+  return app;
+}

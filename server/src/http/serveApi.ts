@@ -1,0 +1,99 @@
+import {
+  apiPrefix,
+  endpointNames,
+  endpoints,
+  parseRequest,
+  successStatus,
+  type EndpointName,
+} from '@turnout/contract';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
+import {RateLimiterMemory} from 'rate-limiter-flexible';
+import {authenticate} from '../accounts/sessions';
+import {
+  openContext,
+  type Resources,
+  type UserContext,
+  type VisitorContext,
+} from '../context';
+import {JsonText} from '../db/preparedJson';
+import {spend} from './attempts';
+import type {Routes} from './Route';
+import {writeOnce, type Retryable} from './writeOnce';
+
+/** `Routes` has matched each use case to its endpoint; here all look alike. */
+interface Steps {
+  run(context: VisitorContext, input: unknown): Promise<unknown>;
+  read?(context: UserContext, id: unknown): Promise<unknown>;
+}
+
+function stepsOf(route: Routes[EndpointName]): Steps {
+  return typeof route === 'function' ? {run: route} : route;
+}
+
+function retryableOf(
+  name: EndpointName,
+  request: FastifyRequest,
+): Retryable | null {
+  const key = request.headers['idempotency-key'];
+  return key && !endpoints[name].path.startsWith('/auth/')
+    ? {key: String(key), request: [name, request.params, request.body]}
+    : null;
+}
+
+export function visitorOf(
+  resources: Resources,
+  request: FastifyRequest,
+): VisitorContext {
+  return {...openContext(resources), address: request.ip};
+}
+
+export function serveApi(
+  app: FastifyInstance,
+  resources: Resources,
+  routes: Routes,
+): void {
+  const actions = new RateLimiterMemory({
+    points: resources.settings.ACTIONS_PER_MINUTE,
+    duration: 60,
+  });
+
+  async function answer(
+    name: EndpointName,
+    request: FastifyRequest,
+  ): Promise<unknown> {
+    const endpoint = endpoints[name];
+    const {run, read} = stepsOf(routes[name]);
+    const visitor = visitorOf(resources, request);
+    if (endpoint.public) {
+      return run(visitor, parseRequest(name, request));
+    }
+
+    const user = await authenticate(visitor, request.headers.authorization);
+    const input = parseRequest(name, request);
+    if (endpoint.method === 'GET') {
+      return run(user, input);
+    }
+
+    await spend(actions, user.userId);
+    const result = await writeOnce(user, retryableOf(name, request), context =>
+      run(context, input),
+    );
+    return read ? read(user, result) : result;
+  }
+
+  for (const name of endpointNames) {
+    const endpoint = endpoints[name];
+    app.route({
+      method: endpoint.method,
+      url: apiPrefix + endpoint.path,
+      handler: async (request, reply) => {
+        const result = await answer(name, request);
+        return reply
+          .code(successStatus(endpoint))
+          .header('cache-control', 'no-store')
+          .type(endpoint.contentType ?? 'application/json; charset=utf-8')
+          .send(result instanceof JsonText ? result.text : result);
+      },
+    });
+  }
+}

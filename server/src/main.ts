@@ -1,0 +1,20 @@
+import closeWithGrace from 'close-with-grace';
+import {createServer} from './createServer';
+import {readSettings} from './settings';
+
+async function serve(): Promise<void> {
+  const settings = readSettings(process.env);
+  const {app} = await createServer({settings, clock: {now: () => new Date()}});
+  closeWithGrace({delay: 15_000, logger: app.log}, async ({err}) => {
+    if (err) {
+      app.log.error({err}, 'stopping after an unexpected error');
+    }
+    await app.close();
+  });
+  await app.listen({host: settings.HOST, port: settings.PORT});
+}
+
+serve().catch((error: NodeJS.ErrnoException) => {
+  console.error(`Turnout cannot start. ${error.message || error.code}`);
+  process.exit(1);
+});

@@ -1,0 +1,47 @@
+import {limits} from '@turnout/contract';
+import {sql, type RawBuilder} from 'kysely';
+import type {UserContext} from '../context';
+import {blockedWith} from '../events/visibility';
+
+/** The rows of `users` that someone may come across. */
+export function findableBy(userId: string): RawBuilder<boolean> {
+  return sql`users.id <> ${userId} and not users.suspended
+    and users.id not in ${blockedWith(userId)}`;
+}
+
+/**
+ * Names that start with the text, by btree, then names that hold it, by
+ * trigrams. The latter are left unsorted, so the scan can stop early.
+ */
+export async function matchNames(
+  {db, userId}: UserContext,
+  typed: string,
+): Promise<string[]> {
+  const {folded} = await db
+    .selectNoFrom(sql<string>`fold_name(${typed})`.as('folded'))
+    .executeTakeFirstOrThrow();
+  if (folded === '') {
+    return [];
+  }
+  const literal = folded.replace(/[\\%_]/g, '\\$&');
+  const prefix = `${literal}%`;
+  // Two letters make a trigram only at the start of a word.
+  const within = folded.length > 2 ? `%${literal}%` : `% ${literal}%`;
+  const people = db.selectFrom('users').select('id').where(findableBy(userId));
+
+  const found = await people
+    .where('searchName', 'like', prefix)
+    .orderBy('searchName')
+    .limit(limits.nameSearchResults)
+    .execute();
+  const room = limits.nameSearchResults - found.length;
+  const others =
+    room > 0
+      ? await people
+          .where('searchName', 'like', within)
+          .where('searchName', 'not like', prefix)
+          .limit(room)
+          .execute()
+      : [];
+  return [...found, ...others].map(person => person.id);
+}

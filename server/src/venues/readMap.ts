@@ -1,0 +1,44 @@
+import {
+  categories,
+  limits,
+  resolveRange,
+  type ParsedInput,
+} from '@turnout/contract';
+import {sql} from 'kysely';
+import type {UserContext} from '../context';
+import {eventSummaryFields, venueSummaryFields} from '../db/json';
+import {preparedJson, type JsonText} from '../db/preparedJson';
+import {visibleTo} from '../events/visibility';
+import {readClusters} from './clusters';
+import {inRange} from './eventsInRange';
+import {inViewport, viewportValues} from './viewport';
+
+const events = sql`array(
+  select json_build_object(${eventSummaryFields}) from events
+  where venue_id = venues.id and ${inRange(sql`$7`, sql`$8`)}
+    and category = any($9) and ${visibleTo(sql`$10::uuid`)}
+  order by start limit ${sql.lit(limits.mapEventsPerVenue)})`;
+
+/** Null when the view holds too many venues to send one by one. */
+const readPins = preparedJson(
+  'map',
+  sql`
+    with in_view as (
+      select id, name, type, lat, lng, time_zone from venues
+      where ${inViewport} limit ${sql.lit(limits.mapVenues + 1)})
+    select json_build_object('clusters', '[]'::json, 'venues', array(
+      select json_build_object(${venueSummaryFields}, 'events', ${events})
+      from in_view venues
+    ))::text
+    where (select count(*) from in_view) <= ${sql.lit(limits.mapVenues)}`,
+);
+
+export async function getMap(
+  context: UserContext,
+  {query}: ParsedInput<'getMap'>,
+): Promise<JsonText> {
+  const {from, to} = resolveRange(query, context.now);
+  const wanted = query.categories.length > 0 ? query.categories : categories;
+  const values = [...viewportValues(query), from, to, wanted, context.userId];
+  return (await readPins(context, values)) ?? readClusters(context, query);
+}

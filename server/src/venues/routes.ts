@@ -1,0 +1,9 @@
+import type {Routes} from '../http/Route';
+import {getMap} from './readMap';
+import {getVenue, getVenueCalendar} from './readVenue';
+
+export const venueRoutes = {
+  getMap,
+  getVenue,
+  getVenueCalendar,
+} satisfies Partial<Routes>;
