@@ -10,6 +10,7 @@ module.exports = {
   testTimeout: 30_000,
   projects: [
     {...onNode, displayName: 'rules', roots: ['<rootDir>/test/rules']},
+    {...onNode, displayName: 'server', roots: ['<rootDir>/test/server']},
     phoneProject('ios', ['test/app', 'test/device']),
     phoneProject('android', ['test/device/phone']),
   ],
