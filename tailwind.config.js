@@ -57,6 +57,7 @@ module.exports = {
       borderRadius: {field: '16px', card: '24px', sheet: '28px'},
       spacing: {gutter: '20px', touch: '44px'},
       maxWidth: {app: '450px'},
+      screens: {roomy: '360px'},
     },
   },
   plugins: [systemThemes],

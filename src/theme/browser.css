@@ -36,7 +36,7 @@ body {
   background: rgb(var(--color-page));
 }
 
-:focus-visible {
+:where(:focus-visible) {
   outline: 2px solid rgb(var(--color-link));
   outline-offset: 2px;
 }

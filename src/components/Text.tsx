@@ -1,0 +1,50 @@
+import type {ReactElement} from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+
+const variants = {
+  display: 'font-bold text-3xl',
+  title: 'font-bold text-2xl',
+  heading: 'font-bold text-xl',
+  subheading: 'font-semibold text-base',
+  label: 'font-semibold text-sm',
+  body: 'font-regular text-sm',
+  smallLabel: 'font-semibold text-xs',
+  caption: 'font-regular text-xs',
+  tag: 'font-semibold text-2xs',
+};
+
+const tones = {
+  ink: 'text-ink',
+  quiet: 'text-quiet',
+  link: 'text-link',
+  danger: 'text-danger',
+  success: 'text-success',
+  warning: 'text-warning',
+  onInk: 'text-on-ink',
+  night: 'text-night',
+  snow: 'text-snow',
+};
+
+export type TextTone = keyof typeof tones;
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof variants;
+  tone?: TextTone;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  className = '',
+  ...props
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      className={`${variants[variant]} ${tones[tone]} ${className}`}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,6 @@
+/** A button that a part draws in its own way. */
+export interface Action {
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+}

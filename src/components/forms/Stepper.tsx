@@ -1,0 +1,74 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {Action} from '../buttons/Action';
+import {Tappable} from '../buttons/Tappable';
+import {type Glyph, Icon} from '../icons/Icon';
+import {MinusIcon, PlusIcon} from '../icons/icons';
+import {Text} from '../Text';
+
+interface StepperProps {
+  /** What is counted, as in "Increase spots". */
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  step?: number;
+  /** Shown in place of the bare number. */
+  valueText?: string;
+  onChange: (value: number) => void;
+  disabled?: boolean;
+}
+
+export function Stepper({
+  label,
+  value,
+  min,
+  max,
+  step = 1,
+  valueText,
+  onChange,
+  disabled = false,
+}: StepperProps): ReactElement {
+  const {t} = useTranslation();
+
+  return (
+    <View role="group" aria-label={label} className="flex-row items-center">
+      <StepButton
+        icon={MinusIcon}
+        label={t('common.decrease', {label})}
+        disabled={disabled || value <= min}
+        onPress={() => onChange(Math.max(min, value - step))}
+      />
+      <Text
+        variant="subheading"
+        aria-live="polite"
+        className="min-w-6 text-center">
+        {valueText ?? value}
+      </Text>
+      <StepButton
+        icon={PlusIcon}
+        label={t('common.increase', {label})}
+        disabled={disabled || value >= max}
+        onPress={() => onChange(Math.min(max, value + step))}
+      />
+    </View>
+  );
+}
+
+function StepButton({
+  icon,
+  label,
+  ...props
+}: Action & {icon: Glyph}): ReactElement {
+  return (
+    <Tappable
+      aria-label={label}
+      className="h-touch w-touch items-center justify-center rounded-full"
+      {...props}>
+      <View className="h-7 w-7 items-center justify-center rounded-full border-2 border-ink">
+        <Icon icon={icon} size={22} />
+      </View>
+    </Tappable>
+  );
+}

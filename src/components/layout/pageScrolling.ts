@@ -1,0 +1,8 @@
+import {Platform, type ScrollViewProps} from 'react-native';
+
+export const pageScrolling = {
+  // The first tap presses a button even while the keyboard is open.
+  keyboardShouldPersistTaps: 'handled',
+  // Lets a browser's arrow keys scroll a page that holds no control.
+  tabIndex: Platform.select<0>({web: 0}),
+} satisfies ScrollViewProps;

@@ -1,0 +1,74 @@
+import {memo, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, Modal, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {IconButton} from '../buttons/IconButton';
+import {CloseIcon} from '../icons/icons';
+import {Text} from '../Text';
+import {SheetPanel} from './SheetPanel';
+import {useSheetPresence} from './useSheetPresence';
+
+export interface SheetProps {
+  open: boolean;
+  title: string;
+  /** The user asks to close it: by a swipe, a tap outside, Close, Back or Escape. */
+  onClose: () => void;
+  /** It has left the screen. */
+  onClosed?: () => void;
+  children?: ReactNode;
+}
+
+/**
+ * A modal sheet. `Modal` brings Back, Escape, the dialog role and the focus trap.
+ * For one sheet to open over another, render it among the first one's children.
+ */
+export function Sheet({onClosed, ...props}: SheetProps): ReactElement | null {
+  const isPresent = useSheetPresence(props.open, onClosed);
+
+  if (!isPresent) {
+    return null;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.title}
+      onRequestClose={props.onClose}>
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView behavior="padding" className="flex-1">
+          <SheetPanel open={props.open} onClose={props.onClose}>
+            <HeldContent {...props} />
+          </SheetPanel>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function Content({title, onClose, children}: SheetProps): ReactElement {
+  const {t} = useTranslation();
+
+  return (
+    <View className="gap-3 px-gutter pb-gutter pt-1">
+      <View className="flex-row items-center gap-3">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          className="flex-1">
+          {title}
+        </Text>
+        <IconButton
+          icon={CloseIcon}
+          label={t('common.close')}
+          onPress={onClose}
+        />
+      </View>
+      {children}
+    </View>
+  );
+}
+
+// A closing sheet keeps what it showed, even if its owner has already dropped the data.
+const HeldContent = memo(Content, (_, next) => !next.open);
