@@ -3,6 +3,8 @@ const phoneProject = require('./test/support/phone/project');
 const onNode = {
   testEnvironment: 'node',
   transform: {'\\.[jt]s$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
+  // The server's template library is published as an ES module only.
+  transformIgnorePatterns: ['/node_modules/(?!@remix-run/)'],
   setupFiles: ['<rootDir>/test/support/seedProperties.ts'],
 };
 

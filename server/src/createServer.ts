@@ -7,6 +7,7 @@ import {migrate} from './db/migrate';
 import {Attempts} from './http/attempts';
 import {createHttpServer} from './http/createHttpServer';
 import {serveApi} from './http/serveApi';
+import {serveWebApp} from './http/serveWebApp';
 import {openSockets} from './notifications/sockets';
 import {routes} from './routes';
 import type {Settings} from './settings';
@@ -16,6 +17,8 @@ import {JobQueue} from './work/JobQueue';
 export interface ServerServices {
   settings: Settings;
   clock: Clock;
+  /** The folder of the built browser app, if this server is to serve it. */
+  webRoot?: string;
 }
 
 export interface Server {
@@ -28,6 +31,7 @@ export interface Server {
 export async function createServer({
   settings,
   clock,
+  webRoot,
 }: ServerServices): Promise<Server> {
   const pool = openPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
   const db = openDb(pool);
@@ -61,6 +65,9 @@ export async function createServer({
     await pool.query('select 1');
     return {status: 'ok'};
   });
+  if (webRoot) {
+    await serveWebApp(app, webRoot);
+  }
   app.setNotFoundHandler(() => refuse('not_found'));
 
   app.addHook('preClose', sockets.close);

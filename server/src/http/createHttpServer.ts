@@ -4,6 +4,7 @@ import type {Clock} from '../context';
 import type {Settings} from '../settings';
 import {sendError} from './errors';
 import {describeError, logResponse} from './logging';
+import {addSecurityHeaders} from './securityHeaders';
 
 /** Many clients label a request as JSON even when it has no body. */
 function acceptEmptyJson(app: FastifyInstance): void {
@@ -28,6 +29,7 @@ export function createHttpServer(
     frameworkErrors: sendError,
   });
   acceptEmptyJson(app);
+  addSecurityHeaders(app, settings);
   app.setErrorHandler(sendError);
   app.addHook('onResponse', logResponse);
   app.addHook('onRequest', async (_request, reply) => {
