@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import type {Action} from '../buttons/Action';
-import {Button} from '../buttons/Button';
+import {Button, type ButtonProps} from '../buttons/Button';
 import {Icon} from '../icons/Icon';
 import {CheckCircleIcon, InfoIcon, WarningIcon} from '../icons/icons';
 import {Text} from '../Text';
@@ -37,7 +36,7 @@ const tones = {
 interface NoticeProps {
   message: string;
   tone?: keyof typeof tones;
-  action?: Action & {loading?: boolean};
+  action?: ButtonProps;
   className?: string;
 }
 
