@@ -1,19 +1,10 @@
 import {addMinutes} from 'date-fns/addMinutes';
-import {outcome} from '../support/Caller';
+import {tally} from '../support/Caller';
 import {at} from '../support/chicago';
 import {openPostgresBackend} from '../support/postgresBackend';
 import {townOn} from '../support/Town';
 
 const town = townOn(openPostgresBackend);
-
-/** How many of the calls ended each way. */
-async function tally(calls) {
-  const counts = {};
-  for (const ending of await Promise.all(calls.map(outcome))) {
-    counts[ending] = (counts[ending] ?? 0) + 1;
-  }
-  return counts;
-}
 
 test('twenty people at once for the last seat → one', async () => {
   const [host, ...players] = await town.crowd(21);

@@ -40,3 +40,12 @@ export async function outcome(call: Promise<unknown>) {
     throw error;
   }
 }
+
+/** How many of the calls ended each way. */
+export async function tally(calls) {
+  const counts = {};
+  for (const ending of await Promise.all(calls.map(outcome))) {
+    counts[ending] = (counts[ending] ?? 0) + 1;
+  }
+  return counts;
+}

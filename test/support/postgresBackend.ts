@@ -1,7 +1,6 @@
 import {setTimeout as pause} from 'node:timers/promises';
 import {hashPassword} from '../../server/src/accounts/passwords';
 import {openSession} from '../../server/src/accounts/sessions';
-import {openContext} from '../../server/src/context';
 import {password, type Backend} from './Backend';
 import {startTestServer} from './testServer';
 
@@ -12,26 +11,35 @@ async function untilDrained(pool, queue) {
   }
 }
 
-/** The real server, over HTTP. `server` is what `startTestServer` gave. */
-export async function openPostgresBackend(environment = {}) {
-  const server = await startTestServer(environment);
-  const {api, clock, db, inbox, resources} = server;
+/** The part of a backend that needs only its database. */
+export async function accessTables(db, clock) {
   const passwordHash = await hashPassword(password);
   const matching = (query, where) => query.where(eb => eb.and(where)).execute();
+  const insert = (table, row) =>
+    db.insertInto(table).values(row).returningAll().executeTakeFirstOrThrow();
 
-  const backend: Backend = {
-    api,
-    clock,
+  return {
     async addAccount(user) {
-      const {id} = await backend.insert('users', {...user, passwordHash});
-      return {id, ...(await openSession(openContext(resources), id))};
+      const {id} = await insert('users', {...user, passwordHash});
+      return {id, ...(await openSession({db, now: clock.now()}, id))};
     },
-    insert: (table, row) =>
-      db.insertInto(table).values(row).returningAll().executeTakeFirstOrThrow(),
+    insert,
     select: (table, where) => matching(db.selectFrom(table).selectAll(), where),
     update: (table, where, changes) =>
       matching(db.updateTable(table).set(changes), where),
     remove: (table, where) => matching(db.deleteFrom(table), where),
+  };
+}
+
+/** The real server, over HTTP. `server` is what `startTestServer` gave. */
+export async function openPostgresBackend(environment = {}) {
+  const server = await startTestServer(environment);
+  const {api, clock, db, inbox, resources} = server;
+
+  const backend: Backend = {
+    api,
+    clock,
+    ...(await accessTables(db, clock)),
     async runDueWork() {
       await server.runDueWork();
       await untilDrained(resources.pool, 'clubNews');
