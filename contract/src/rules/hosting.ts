@@ -9,7 +9,7 @@ import type {EventDraft} from '../schemas/hosting';
 import type {Venue} from '../schemas/venues';
 import {overlapProblem, type Booking} from './schedule';
 import {freeStarts, seriesDates} from './series';
-import type {Instant} from './time';
+import {overProblem, type Instant, type TimedEvent} from './time';
 
 export const userCategories: readonly Category[] = ['play', 'training'];
 
@@ -76,4 +76,33 @@ export function planStarts(
     refuse('too_many_events');
   }
   return starts;
+}
+
+export interface NewEvent extends Omit<
+  EventDraft,
+  'start' | 'repeatWeeks' | 'hostPlays'
+> {
+  hostUserId: string | null;
+  /** 1 when the host takes a seat. */
+  registeredCount: number;
+}
+
+/** What every date of a draft is stored with. A club event has no host user. */
+export function newEventFrom(draft: EventDraft, authorId: string): NewEvent {
+  const {start, repeatWeeks, hostPlays, ...fields} = draft;
+  return draft.hostClubId === null
+    ? {...fields, hostUserId: authorId, registeredCount: Number(hostPlays)}
+    : {...fields, hostUserId: null, registeredCount: 0};
+}
+
+export function announceProblem(
+  event: TimedEvent,
+  alreadySent: number,
+  now: Date,
+): Problem | null {
+  const isSpent = alreadySent >= limits.announcementsPerEvent;
+  return (
+    overProblem(event, now) ??
+    (isSpent ? {code: 'too_many_announcements'} : null)
+  );
 }

@@ -136,3 +136,23 @@ export function declineProblem(
     ? {code: 'already_registered'}
     : overProblem(event, now);
 }
+
+export interface LinkOpener extends Standing {
+  /** Whether there is a block between them and the sender or the host. */
+  isBlocked: boolean;
+}
+
+export function openLinkProblem(
+  event: TimedEvent,
+  opener: LinkOpener,
+  now: Date,
+): Problem | null {
+  if (opener.isBlocked) {
+    // They learn no more than that the link does not work.
+    return {code: 'link_turned_off'};
+  }
+  return (
+    overProblem(event, now) ??
+    (isBarred(opener) ? {code: 'removed_from_event'} : null)
+  );
+}

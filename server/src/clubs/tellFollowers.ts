@@ -1,8 +1,7 @@
-import type {Notice} from '@turnout/contract';
+import {noticedEvent, type Notice} from '@turnout/contract';
 import {sql} from 'kysely';
 import type {Context} from '../context';
 import {selectEvents} from '../events/eventRows';
-import {noticedEvent} from '../notifications/notify';
 import type {Jobs} from '../work/JobQueue';
 
 /** Safe to run twice: the event's id is the batch, which a user gets once. */

@@ -1,13 +1,11 @@
 import {
-  limits,
-  overProblem,
-  refuse,
+  announceProblem,
+  noticedEvent,
   refuseIf,
   type ParsedInput,
 } from '@turnout/contract';
 import type {UserContext} from '../context';
 import {rowCount} from '../db/expressions';
-import {noticedEvent} from '../notifications/notify';
 import {tellAudience} from './audience';
 import {lockEvent, requireOrganizer} from './eventRows';
 
@@ -18,15 +16,12 @@ export async function announce(
   const {db, userId, now} = context;
   const event = await lockEvent(context, params.id);
   requireOrganizer(event);
-  refuseIf(overProblem(event, now));
   const {sent} = await db
     .selectFrom('announcements')
     .select(rowCount.as('sent'))
     .where('eventId', '=', event.id)
     .executeTakeFirstOrThrow();
-  if (sent >= limits.announcementsPerEvent) {
-    refuse('too_many_announcements');
-  }
+  refuseIf(announceProblem(event, sent, now));
 
   await db
     .insertInto('announcements')

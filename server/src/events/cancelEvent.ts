@@ -1,6 +1,10 @@
-import {refuseIf, startedProblem, type ParsedInput} from '@turnout/contract';
+import {
+  cancellationNotice,
+  refuseIf,
+  startedProblem,
+  type ParsedInput,
+} from '@turnout/contract';
 import type {Context, UserContext} from '../context';
-import {noticedEvent} from '../notifications/notify';
 import {tellAudience} from './audience';
 import {lockSeriesPart, requireOrganizer, type EventRow} from './eventRows';
 
@@ -24,13 +28,7 @@ export async function cancelDates(
     .execute();
   await tellAudience(context, events, {
     actorId,
-    noticeFor: (event, dates) => ({
-      type: 'event_changed',
-      change: 'cancelled',
-      event: noticedEvent(event),
-      reason,
-      dates,
-    }),
+    noticeFor: (event, dates) => cancellationNotice(event, dates, reason),
   });
 }
 

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {
+  newEventFrom,
   planStarts,
   type EventDraft,
   type HostingFacts,
@@ -40,21 +41,17 @@ export async function createEvent(
   const {db, jobs, userId, now} = context;
   const starts = planStarts(draft, await gatherFacts(context, draft), now);
 
-  const {repeatWeeks, hostPlays, ...fields} = draft;
-  const byClub = draft.hostClubId !== null;
-  const takesSeat = hostPlays && !byClub;
+  const fields = newEventFrom(draft, userId);
   const firstId = randomUUID();
   const dates = starts.map((start, index) => ({
     ...fields,
     id: index === 0 ? firstId : randomUUID(),
     start,
     seriesId: starts.length > 1 ? firstId : null,
-    hostUserId: byClub ? null : userId,
-    registeredCount: takesSeat ? 1 : 0,
   }));
   await db.insertInto('events').values(dates).execute();
 
-  if (takesSeat) {
+  if (fields.registeredCount > 0) {
     await db
       .insertInto('registrations')
       .values(
@@ -66,7 +63,7 @@ export async function createEvent(
       )
       .execute();
   }
-  if (byClub) {
+  if (draft.hostClubId) {
     await jobs.add(context, 'clubNews', [
       {eventId: firstId, authorId: userId, dates: dates.length},
     ]);

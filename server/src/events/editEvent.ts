@@ -1,6 +1,7 @@
 import {
   planEdits,
   timeChanged,
+  timeChangeNotice,
   type Edit,
   type EditableEvent,
   type EditFacts,
@@ -11,7 +12,6 @@ import {isEqual} from 'date-fns/isEqual';
 import {sql} from 'kysely';
 import {fillSeats} from '../attendance/seats';
 import type {UserContext} from '../context';
-import {noticedEvent} from '../notifications/notify';
 import {tellAudience} from './audience';
 import {lockVenue, readBookings} from './bookings';
 import {
@@ -94,16 +94,7 @@ function tellOfNewTimes(
     .map(({before, after}) => ({...after, before}));
   return tellAudience(context, moved, {
     actorId: context.userId,
-    noticeFor: (event, dates) => ({
-      type: 'event_changed',
-      change: 'time',
-      event: noticedEvent(event),
-      previous: {
-        start: event.before.start.toISOString(),
-        durationMin: event.before.durationMin,
-      },
-      dates,
-    }),
+    noticeFor: (event, dates) => timeChangeNotice(event, dates, event.before),
   });
 }
 

@@ -1,4 +1,9 @@
-import {ApiError} from '@turnout/contract';
+import {
+  ApiError,
+  attemptLimits,
+  type AttemptKeys,
+  type AttemptKind,
+} from '@turnout/contract';
 import type {Pool} from 'pg';
 import {
   RateLimiterPostgres,
@@ -6,29 +11,6 @@ import {
   type RateLimiterAbstract,
 } from 'rate-limiter-flexible';
 import {digest} from '../secrets';
-
-const minutes = 60;
-const hour = 3600;
-
-// Limits by address are wide, as a whole team shares one hall's Wi-Fi, and come
-// last, so that one person's refused tries do not use up the team's.
-export const attemptLimits = {
-  signInByAccountAndAddress: {points: 10, duration: 15 * minutes},
-  signInByAccount: {points: 100, duration: hour},
-  passwordCheck: {points: 10, duration: 15 * minutes},
-  resetMailByAccount: {points: 5, duration: hour},
-  confirmationMail: {points: 5, duration: hour},
-  linkCodeByUser: {points: 20, duration: 15 * minutes},
-  report: {points: 30, duration: hour},
-
-  signUpByAddress: {points: 1000, duration: hour},
-  signInByAddress: {points: 200, duration: 15 * minutes},
-  resetByAddress: {points: 200, duration: hour},
-  linkCodeByAddress: {points: 100, duration: 15 * minutes},
-};
-
-type AttemptKind = keyof typeof attemptLimits;
-export type AttemptKeys = Partial<Record<AttemptKind, string>>;
 
 /** Spends a point, or refuses with the time to wait. */
 export async function spend(

@@ -1,11 +1,11 @@
 import {
   holdsSeat,
-  isBarred,
   linkPreviewSchema,
-  overProblem,
+  openLinkProblem,
   readCode,
   refuse,
   refuseIf,
+  type AttemptKeys,
   type LinkPreview,
   type ParsedInput,
 } from '@turnout/contract';
@@ -14,7 +14,6 @@ import type {UserContext, VisitorContext} from '../context';
 import {eventSummaryFields, personJson, venueJson} from '../db/json';
 import {selectEvents} from '../events/eventRows';
 import {blockedWith} from '../events/visibility';
-import type {AttemptKeys} from '../http/attempts';
 import type {Reply} from '../http/Route';
 import {registrationOf} from '../attendance/seats';
 import {invitationColumns} from './invitationRows';
@@ -61,20 +60,17 @@ export async function previewLink(
   return linkPreviewSchema.parse({code, ...facts});
 }
 
-/** A blocked person learns no more than that the link does not work. */
-async function refuseIfBlocked(
+async function isBlockedWithAny(
   {db, userId}: UserContext,
   others: string[],
-): Promise<void> {
+): Promise<boolean> {
   const blocked = await db
     .selectFrom('users')
     .select('id')
     .where('id', 'in', others)
     .where('id', 'in', blockedWith(userId))
     .execute();
-  if (blocked.length > 0) {
-    refuse('link_turned_off');
-  }
+  return blocked.length > 0;
 }
 
 export async function openLink(
@@ -90,20 +86,21 @@ export async function openLink(
     .forNoKeyUpdate('events')
     .executeTakeFirstOrThrow();
   const insiders = [senderId, event.hostUserId ?? senderId];
-  await refuseIfBlocked(context, insiders);
-  refuseIf(overProblem(event, now));
-
   const existing = await db
     .selectFrom('invitations')
     .select(invitationColumns)
     .where(eb => eb.and({eventId, toUserId: userId}))
     .executeTakeFirst();
+  const registration = await registrationOf(context, eventId, userId);
+  const opener = {
+    registration,
+    invitation: existing?.state ?? null,
+    isBlocked: await isBlockedWithAny(context, insiders),
+  };
+  refuseIf(openLinkProblem(event, opener, now));
+
   if (existing) {
     return existing;
-  }
-  const registration = await registrationOf(context, eventId, userId);
-  if (isBarred({registration, invitation: null})) {
-    refuse('removed_from_event');
   }
   if (holdsSeat(registration) || insiders.includes(userId)) {
     return {eventId};

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {
   dailyLimitProblem,
+  inviteNotice,
   inviteProblem,
   planInvitations,
   refuseIf,
@@ -19,7 +20,7 @@ import {
 } from '../events/eventRows';
 import {blockedWith} from '../events/visibility';
 import type {Reply} from '../http/Route';
-import {noticedEvent, notifyOfDates} from '../notifications/notify';
+import {notifyOfDates} from '../notifications/notify';
 
 async function gatherFacts(
   {db, userId}: UserContext,
@@ -93,11 +94,7 @@ async function send(
     .execute();
   await notifyOfDates(context, plans, {
     actorId: fromUserId,
-    noticeFor: (event, dates) => ({
-      type: 'invite',
-      event: noticedEvent(event),
-      dates,
-    }),
+    noticeFor: inviteNotice,
   });
 }
 

@@ -1,5 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import type {Notice, NoticedEvent, NotificationType} from '@turnout/contract';
+import {
+  mailedTypes,
+  noticedEvent,
+  type Notice,
+  type PlainNoticeType,
+} from '@turnout/contract';
 import {sql} from 'kysely';
 import type {Context} from '../context';
 import type {EventRow} from '../events/eventRows';
@@ -13,13 +18,6 @@ export interface NewNotification extends Addressing {
   targetId: string;
   notice: Notice;
 }
-
-/** A closed app cannot be woken, so what cannot wait also goes by mail. */
-export const mailedTypes = [
-  'invite',
-  'event_changed',
-  'seat_given',
-] as const satisfies NotificationType[];
 
 /**
  * Stores notifications, at most one a user, and queues their mail. They are
@@ -53,16 +51,10 @@ export async function notify(
   context.afterCommit(() => context.push(batchId));
 }
 
-export function noticedEvent(event: EventRow): NoticedEvent {
-  const {title, category, durationMin, venueName, timeZone} = event;
-  const start = event.start.toISOString();
-  return {title, category, start, durationMin, venueName, timeZone};
-}
-
 /** Tells one person of something that needs no more than the event to say. */
 export function notifyOfEvent(
   context: Context,
-  type: 'invite_nudge' | 'invite_accepted' | 'removed' | 'seat_given',
+  type: PlainNoticeType,
   event: EventRow,
   addressing: Addressing,
 ): Promise<void> {

@@ -1,9 +1,9 @@
-import {limits} from '@turnout/contract';
+import {limits, noticedEvent} from '@turnout/contract';
 import {addMinutes} from 'date-fns/addMinutes';
 import type {Context} from '../context';
 import type {EventRow} from '../events/eventRows';
 import {sweepEvents} from '../work/sweepEvents';
-import {noticedEvent, notify} from './notify';
+import {notify} from './notify';
 
 async function remind(context: Context, event: EventRow): Promise<void> {
   const {db} = context;

@@ -1,7 +1,12 @@
-import {refuse, rewardFor, type Trophy} from '@turnout/contract';
+import {
+  describeReward,
+  refuse,
+  rewardFor,
+  type Trophy,
+} from '@turnout/contract';
 import type {Context, UserContext} from '../context';
 import type {Reply, Sendable} from '../http/Route';
-import {describeReward, readCatalog} from './rewards';
+import {readCatalog} from './rewards';
 
 export function readTrophies(
   {db}: Context,
