@@ -16,6 +16,16 @@ export async function createTestDatabase() {
   return url;
 }
 
+export function testEnvironment(databaseUrl, inbox) {
+  return {
+    DATABASE_URL: databaseUrl,
+    PUBLIC_URL: 'https://turnout.example',
+    SMTP_URL: inbox.smtpUrl,
+    MAIL_FROM: 'Turnout <hello@turnout.example>',
+    LOG_LEVEL: 'error',
+  };
+}
+
 /** The real server in this process, on a database of its own unless given one. */
 export async function startTestServer(environment = {}) {
   const databaseUrl = environment.DATABASE_URL ?? (await createTestDatabase());
@@ -23,11 +33,7 @@ export async function startTestServer(environment = {}) {
   const clock = new MovableClock();
   clock.set('2027-03-01T18:00:00Z', true);
   const settings = readSettings({
-    DATABASE_URL: databaseUrl,
-    PUBLIC_URL: 'https://turnout.example',
-    SMTP_URL: inbox.smtpUrl,
-    MAIL_FROM: 'Turnout <hello@turnout.example>',
-    LOG_LEVEL: 'error',
+    ...testEnvironment(databaseUrl, inbox),
     ...environment,
   });
   const server = await createServer({settings, clock});
