@@ -1,0 +1,33 @@
+import type {PushBackend} from './device/socketPush';
+import {callAsUser} from './hooks/api/callAsUser';
+import type {Api} from './services/Api';
+import {createServerClock, type Clock} from './services/Clock';
+import {createHttpApi} from './services/httpApi';
+import {useSession} from './store/session';
+
+export interface ServerConnection {
+  api: Api;
+  clock: Clock;
+  pushBackend: PushBackend;
+}
+
+/** The services that come from our server, for an entry point to hand in. */
+export function connectToServer(serverUrl: string): ServerConnection {
+  const clock = createServerClock();
+  const api = createHttpApi({
+    serverUrl,
+    onResponse: ({headers}) => clock.setBy(headers.date),
+  });
+  const pushBackend: PushBackend = {
+    serverUrl,
+    watchSession(listener) {
+      listener(useSession.getState().token);
+      return useSession.subscribe(({token}) => listener(token));
+    },
+    saveDeviceToken: pushToken =>
+      callAsUser(api, 'updateMe', {body: {pushToken}}),
+    listNotifications: async () =>
+      (await callAsUser(api, 'listNotifications', {query: {}})).items,
+  };
+  return {api, clock, pushBackend};
+}

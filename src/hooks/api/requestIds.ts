@@ -1,0 +1,35 @@
+import {ApiError, type RawInput, type WriteName} from '@turnout/contract';
+import {v4 as uuid} from 'uuid';
+
+/** By subject, so that a different write to the same thing ends the retry. */
+const unanswered = new Map<string, {request: string; id: string}>();
+
+function mayHaveHappened(error: unknown): boolean {
+  return (
+    error instanceof ApiError && (error.status === 0 || error.status >= 500)
+  );
+}
+
+/**
+ * Sends a write under a new id or, if the very same write got no clear answer
+ * last time, under that one's id. So every button is its own safe Retry.
+ */
+export async function withRequestId<Result>(
+  name: WriteName,
+  input: RawInput,
+  send: (requestId: string) => Promise<Result>,
+): Promise<Result> {
+  const subject = JSON.stringify(input.params ?? name);
+  const request = JSON.stringify([name, input]);
+  const earlier = unanswered.get(subject);
+  const id = earlier?.request === request ? earlier.id : uuid();
+  unanswered.delete(subject);
+  try {
+    return await send(id);
+  } catch (error) {
+    if (mayHaveHappened(error)) {
+      unanswered.set(subject, {request, id});
+    }
+    throw error;
+  }
+}

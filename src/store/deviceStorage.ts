@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {create, type StoreApi, type UseBoundStore} from 'zustand';
+import {createJSONStorage, persist} from 'zustand/middleware';
+
+export type StoredStore<State> = UseBoundStore<StoreApi<State>> & {
+  /** Resolves once what the device held has been read. */
+  restored: Promise<void>;
+};
+
+/** A store that outlives the app's process. */
+export function createStoredStore<State extends object>(
+  name: string,
+  initial: State,
+): StoredStore<State> {
+  const store = create<State>()(
+    persist(() => initial, {
+      name: `turnout.${name}`,
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+    }),
+  );
+  const restored = Promise.resolve(store.persist.rehydrate());
+  return Object.assign(store, {restored});
+}
