@@ -1,0 +1,19 @@
+import './src/device/browser/withoutEval';
+import {createRoot} from 'react-dom/client';
+import {App} from './App';
+import {connectToServer} from './src/connectToServer';
+import {createBrowserDevice} from './src/device/browser/createBrowserDevice';
+import './src/theme/browser.css';
+
+const {api, clock, pushBackend} = connectToServer(location.origin);
+
+async function loadMapStyles() {
+  const {mapStyleUrl} = await api.call('getConfig', {});
+  return mapStyleUrl && {light: mapStyleUrl, dark: mapStyleUrl};
+}
+
+const device = createBrowserDevice({loadMapStyles, pushBackend});
+
+createRoot(document.getElementById('root')).render(
+  <App services={{api, clock, device}} />,
+);

@@ -1,0 +1,25 @@
+import type {ReactElement} from 'react';
+import {MeContext, useMeQuery} from '../hooks/useMe';
+import {LaunchScreen} from '../screens/launch/LaunchScreen';
+import {ReadFailure} from '../screens/shared/ReadFailure';
+import {useMemberApp} from './useMemberApp';
+
+/** Waits for the user and for the signed-in screens, side by side. */
+export function MemberGate(): ReactElement {
+  const me = useMeQuery();
+  const code = useMemberApp();
+
+  if (me.data && code.data) {
+    return (
+      <MeContext value={me.data}>
+        <code.data.MemberApp />
+      </MeContext>
+    );
+  }
+  const awaited = me.data ? code : me;
+  return awaited.error ? (
+    <ReadFailure error={awaited.error} onRetry={awaited.refetch} />
+  ) : (
+    <LaunchScreen />
+  );
+}

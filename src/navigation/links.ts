@@ -1,0 +1,57 @@
+import type {LinkingOptions} from '@react-navigation/native';
+import type {GuestRoutes, MemberRoutes} from './routes';
+
+// A link can arrive before its reader is signed in, so links from outside reach
+// the navigators through the pending link. These options keep the browser's
+// address and history in step.
+const addressOnly = {
+  prefixes: [],
+  getInitialURL: () => null,
+  subscribe: () => undefined,
+};
+
+export const guestLinks: LinkingOptions<GuestRoutes> = {
+  ...addressOnly,
+  config: {
+    initialRouteName: 'SignIn',
+    screens: {
+      SignIn: 'sign-in',
+      SignUp: 'sign-up',
+      ResetPassword: 'reset-password',
+    },
+  },
+};
+
+export const memberLinks: LinkingOptions<MemberRoutes> = {
+  ...addressOnly,
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Map: '',
+          Clubs: 'clubs',
+          Activities: 'activities',
+          Progress: 'progress',
+          Notifications: 'notifications',
+        },
+      },
+      Venue: 'venues/:venueId',
+      CreateEvent: 'venues/:venueId/new-event',
+      Event: 'events/:eventId',
+      Attendees: 'events/:eventId/people',
+      EditEvent: 'events/:eventId/edit',
+      PlayAgain: 'events/:eventId/again',
+      Invite: 'events/:eventId/invite',
+      InviteLink: {path: 'invite/:code', alias: ['i/:code']},
+      Club: 'clubs/:clubId',
+      CreateClubEvent: 'clubs/:clubId/new-event',
+      Trophies: 'trophies',
+      PointHistory: 'points',
+      Profile: 'profile',
+      ChangePassword: 'profile/password',
+      BlockedPeople: 'profile/blocked',
+      DeleteAccount: 'profile/delete',
+    },
+  },
+};
