@@ -99,8 +99,8 @@ function layersIn(colors: MapColors): LayerSpecification[] {
   ];
 }
 
-function styleIn(colors: MapColors): StyleSpecification {
-  const base = `${window.location.origin}/demo-map`;
+function styleIn(origin: string, colors: MapColors): StyleSpecification {
+  const base = `${origin}/demo-map`;
   return {
     version: 8,
     sources: {
@@ -122,18 +122,16 @@ function styleIn(colors: MapColors): StyleSpecification {
   };
 }
 
-export async function loadDemoMapStyles(): Promise<MapStyles> {
-  // MapLibre keeps each letter as first drawn, so the font has to be there.
-  await document.fonts.load('12px Poppins-Regular');
+export function demoMapStyles(origin: string): MapStyles {
   return {
-    light: styleIn({
+    light: styleIn(origin, {
       land: light.hairline,
       park: light.limeSoft,
       water: light.skySoft,
       road: light.card,
       label: light.quiet,
     }),
-    dark: styleIn({
+    dark: styleIn(origin, {
       land: dark.page,
       park: dark.limeSoft,
       water: dark.skySoft,
@@ -141,4 +139,10 @@ export async function loadDemoMapStyles(): Promise<MapStyles> {
       label: dark.quiet,
     }),
   };
+}
+
+export async function loadDemoMapStyles(): Promise<MapStyles> {
+  // MapLibre keeps each letter as first drawn, so the font has to be there.
+  await document.fonts.load('12px Poppins-Regular');
+  return demoMapStyles(window.location.origin);
 }
