@@ -1,5 +1,6 @@
 import {addHours} from 'date-fns/addHours';
 import {addMinutes} from 'date-fns/addMinutes';
+import {millisecondsInMinute} from 'date-fns/constants';
 import {refuse} from '../errors/ApiError';
 import type {Problem} from '../errors/problems';
 import {limits} from '../limits';
@@ -19,6 +20,12 @@ export interface TimedEvent extends Slot {
 }
 
 export type Phase = 'upcoming' | 'live' | 'ended' | 'cancelled';
+
+/** date-fns's `startOfMinute` slips an hour while the device's clocks go back. */
+export function withoutSeconds(instant: Instant): Date {
+  const minutes = new Date(instant).getTime() / millisecondsInMinute;
+  return new Date(Math.floor(minutes) * millisecondsInMinute);
+}
 
 export function startOf(slot: Slot): Date {
   return new Date(slot.start);

@@ -1,6 +1,6 @@
-import {startOfMinute} from 'date-fns/startOfMinute';
 import * as z from 'zod';
 import {limits} from '../limits';
+import {withoutSeconds} from '../rules/time';
 import {idSchema, instantSchema, wholeNumber} from './common';
 import {categorySchema} from './events';
 import {multiLine, singleLine} from './text';
@@ -15,7 +15,7 @@ export const eventFieldsSchema = z.object({
   title: singleLine(limits.title, 'title_length'),
   category: categorySchema,
   start: instantSchema
-    .overwrite(start => startOfMinute(start).toISOString())
+    .overwrite(start => withoutSeconds(start).toISOString())
     .describe('Seconds are dropped.'),
   durationMin: wholeNumber(limits.durationMin, 'duration_range'),
   capacity: wholeNumber(limits.capacity, 'capacity_range').nullable(),
