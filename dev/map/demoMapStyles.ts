@@ -6,11 +6,10 @@ import type {
   StyleSpecification,
 } from 'maplibre-gl';
 import type {MapStyles} from '../../src/device/browser/map/mapStyles';
-import {palette} from '../../src/theme/palette';
 import {DEMO_MAP_BOUNDS, DEMO_TILES} from './demoMapBounds';
+import {type MapColor, type MapColors, mapColors} from './demoMapColors';
 import {ALLEYS, MAIN_ROADS, PARKS, STREETS} from './featureClasses';
 
-type MapColors = Record<'land' | 'park' | 'water' | 'road' | 'label', string>;
 type Origin = Pick<
   FillLayerSpecification,
   'id' | 'source' | 'source-layer' | 'maxzoom' | 'filter'
@@ -18,7 +17,6 @@ type Origin = Pick<
 
 const CREDIT = '© OpenStreetMap contributors';
 const {south, west, north, east} = DEMO_MAP_BOUNDS;
-const {light, dark} = palette;
 
 function isOneOf(classes: string[]): ExpressionSpecification {
   return ['in', ['get', 'class'], ['literal', classes]];
@@ -42,14 +40,14 @@ function fromOverview(id: string, classes: string[]): Origin {
   };
 }
 
-function area(origin: Origin, color: string): FillLayerSpecification {
+function area(origin: Origin, color: MapColor): FillLayerSpecification {
   return {...origin, type: 'fill', paint: {'fill-color': color}};
 }
 
 /** `width` is in points, at the tiles' own zoom. */
 function road(
   origin: Origin,
-  color: string,
+  color: MapColor,
   width: number,
 ): LineLayerSpecification {
   return {
@@ -72,6 +70,7 @@ function road(
 function layersIn(colors: MapColors): LayerSpecification[] {
   return [
     {id: 'land', type: 'background', paint: {'background-color': colors.land}},
+    area({...fromOverview('lake', ['lake']), maxzoom: 24}, colors.water),
     area(fromOverview('parks', PARKS), colors.park),
     area(fromOverview('water', ['water']), colors.water),
     road(fromOverview('main-roads', MAIN_ROADS), colors.road, 3.5),
@@ -124,20 +123,8 @@ function styleIn(origin: string, colors: MapColors): StyleSpecification {
 
 export function demoMapStyles(origin: string): MapStyles {
   return {
-    light: styleIn(origin, {
-      land: light.hairline,
-      park: light.limeSoft,
-      water: light.skySoft,
-      road: light.card,
-      label: light.quiet,
-    }),
-    dark: styleIn(origin, {
-      land: dark.page,
-      park: dark.limeSoft,
-      water: dark.skySoft,
-      road: dark.hairline,
-      label: dark.quiet,
-    }),
+    light: styleIn(origin, mapColors.light),
+    dark: styleIn(origin, mapColors.dark),
   };
 }
 

@@ -2,7 +2,7 @@ import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 import {VectorTile} from '@mapbox/vector-tile';
 import {PbfReader} from 'pbf';
-import {DEMO_TILES} from './demoMapBounds';
+import {DEMO_MAP_BOUNDS, DEMO_TILES} from './demoMapBounds';
 import {MAIN_ROADS, PARKS} from './featureClasses';
 
 const folder = path.join(
@@ -34,6 +34,24 @@ async function overviewOfTile(x: number, y: number): Promise<object[]> {
     );
 }
 
+/** Carries Lake Michigan on past the tiles' eastern edge. */
+function openLake(): object {
+  const {south, north, east} = DEMO_MAP_BOUNDS;
+  const farShore = east + 0.8;
+  const corners = [
+    [east, south],
+    [farShore, south],
+    [farShore, north],
+    [east, north],
+    [east, south],
+  ];
+  return {
+    type: 'Feature',
+    geometry: {type: 'Polygon', coordinates: [corners]},
+    properties: {class: 'lake'},
+  };
+}
+
 /** Water, parks and main roads as GeoJSON, for zooms wider than the tiles'. */
 export async function buildOverview(): Promise<string> {
   const {x, y, columns, rows} = DEMO_TILES;
@@ -43,7 +61,7 @@ export async function buildOverview(): Promise<string> {
     ),
   );
   return JSON.stringify(
-    {type: 'FeatureCollection', features: tiles.flat()},
+    {type: 'FeatureCollection', features: [openLake(), ...tiles.flat()]},
     // Five decimals are a metre, and halve the size.
     (_, value: unknown) =>
       typeof value === 'number' ? Math.round(value * 1e5) / 1e5 : value,

@@ -9,7 +9,7 @@ const DayAndTime = lazy(async () => ({
 export function BrowserTimePicker(props: TimePickerProps): ReactNode {
   return (
     // As tall as the picker, so that the sheet around it does not jump.
-    <Suspense fallback={<ActivityIndicator className="h-[396px]" />}>
+    <Suspense fallback={<ActivityIndicator className="h-[422px]" />}>
       <DayAndTime {...props} />
     </Suspense>
   );

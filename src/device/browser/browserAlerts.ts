@@ -1,4 +1,4 @@
-import Toast from 'react-native-toast-message';
+import {showToast} from '../../components/feedback/showToast';
 import type {AlertService} from '../alerts';
 import type {LocalNotification, PushService} from '../push';
 import {createChannel} from '../subscription';
@@ -16,10 +16,10 @@ export function createBrowserAlerts(): BrowserAlerts {
   let timers: ReturnType<typeof setTimeout>[] = [];
 
   async function show({title, body, path}: LocalNotification): Promise<void> {
-    Toast.show({
-      type: 'info',
-      text1: title,
-      text2: body,
+    showToast({
+      tone: 'info',
+      title,
+      detail: body,
       onPress: () => taps.emit(path),
     });
   }

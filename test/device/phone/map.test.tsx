@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import {createRef} from 'react';
 import NativeMap, {Marker} from 'react-native-maps';
 import type {MapHandle, MapViewProps} from '../../../src/device/map';
+import {createPhoneDevice} from '../../../src/device/phone/createPhoneDevice';
 import {PhoneMap} from '../../../src/device/phone/PhoneMap';
 import {toBounds, toCamera, toRegion} from '../../../src/device/phone/region';
 
@@ -110,4 +111,21 @@ test.each([
   ],
 ])('bounds stay on the globe for %o', (edge, bounds) => {
   expect(toBounds({...region, ...edge})).toMatchObject(bounds);
+});
+
+test.each([
+  [true, PhoneMap],
+  [false, null],
+])('a build offers a map only if it has one (%s)', async (hasMap, view) => {
+  const serverUrl = 'https://turnout.test';
+  const {map} = createPhoneDevice({
+    settings: {apiUrl: serverUrl, linkHost: 'turnout.test', hasMap},
+    pushBackend: {
+      serverUrl,
+      watchSession: jest.fn(),
+      saveDeviceToken: jest.fn(),
+      listNotifications: jest.fn(),
+    },
+  });
+  expect(await map.load()).toBe(view);
 });

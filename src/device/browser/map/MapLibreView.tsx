@@ -9,19 +9,16 @@ import {
 } from 'react';
 import {useThemeName} from '../../../theme/useColors';
 import type {MapCamera, MapView, MapViewProps} from '../../map';
-import {createMarkerList} from '../../markers';
-import {MapContext, MapLibrePin} from './MapLibrePin';
+import {MapLibrePins} from './MapLibrePins';
 import type {MapStyles} from './mapStyles';
 import {useMapLibre} from './useMapLibre';
-
-const Markers = createMarkerList(MapLibrePin);
 
 export function createMapLibreView(styles: MapStyles): MapView {
   return function MapLibreView(props: MapViewProps): ReactNode {
     const {ref, markers, padding} = props;
     const container = useRef<HTMLDivElement>(null);
     const style = styles[useThemeName()];
-    const map = useMapLibre(container, style, props);
+    const {map, pinLayer} = useMapLibre(container, style, props);
     // State, so that a move asked for before the map exists is not lost.
     const [destination, setDestination] = useState<MapCamera>();
 
@@ -40,10 +37,10 @@ export function createMapLibreView(styles: MapStyles): MapView {
     }, [padding.bottom]);
 
     return (
-      <MapContext value={map}>
+      <>
         <div ref={container} data-map />
-        <Markers markers={markers} />
-      </MapContext>
+        {pinLayer && <MapLibrePins layer={pinLayer} markers={markers} />}
+      </>
     );
   };
 }

@@ -7,7 +7,6 @@ div[data-map] {
 
 [data-map] .maplibregl-ctrl-bottom-left {
   bottom: var(--covered);
-  z-index: 10000;
 }
 
 [data-map] .maplibregl-ctrl.maplibregl-ctrl-attrib {

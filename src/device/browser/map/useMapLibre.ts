@@ -9,14 +9,20 @@ import {
 import type {MapViewProps} from '../../map';
 import {onGlobe} from '../../mapBounds';
 import type {MapStyles} from './mapStyles';
+import {createPinLayer, type PinLayer} from './pinLayer';
+
+interface MountedMap {
+  map?: MapLibre;
+  pinLayer?: PinLayer;
+}
 
 /** Puts a map into the container, and keeps its style and padding current. */
 export function useMapLibre(
   container: RefObject<HTMLElement | null>,
   style: MapStyles['light'],
   {label, initialCamera, padding: {top, bottom}, onSettle}: MapViewProps,
-): MapLibre | null {
-  const [map, setMap] = useState<MapLibre | null>(null);
+): MountedMap {
+  const [{map, pinLayer}, setMounted] = useState<MountedMap>({});
   const shownStyle = useRef(style);
 
   const settle = useEffectEvent((settled: MapLibre) => {
@@ -57,7 +63,9 @@ export function useMapLibre(
 
   useEffect(() => {
     const created = container.current && create(container.current);
-    setMap(created);
+    setMounted(
+      created ? {map: created, pinLayer: createPinLayer(created)} : {},
+    );
     return () => created?.remove();
   }, [container]);
 
@@ -83,5 +91,5 @@ export function useMapLibre(
     };
   }, [map, top, bottom]);
 
-  return map;
+  return {map, pinLayer};
 }

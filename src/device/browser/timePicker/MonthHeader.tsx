@@ -1,5 +1,12 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {IconButton} from '../../../components/buttons/IconButton';
+import {
+  ChevronLeftIcon,
+  ChevronRightIcon,
+} from '../../../components/icons/icons';
+import {Text} from '../../../components/Text';
 
 interface MonthHeaderProps {
   title: string;
@@ -16,28 +23,22 @@ export function MonthHeader({
 }: MonthHeaderProps): ReactNode {
   const {t} = useTranslation();
   return (
-    <div className="flex items-center gap-2">
-      <span
-        aria-live="polite"
-        className="flex-1 font-semibold text-base text-ink">
+    <View className="flex-row items-center gap-2">
+      <Text aria-live="polite" variant="subheading" className="flex-1">
         {title}
-      </span>
-      <button
-        type="button"
-        className="size-touch text-ink"
-        aria-label={t('device.timePicker.previousMonth')}
+      </Text>
+      <IconButton
+        icon={ChevronLeftIcon}
+        label={t('device.timePicker.previousMonth')}
         disabled={!hasPrevious}
-        onClick={() => onStep(-1)}>
-        ‹
-      </button>
-      <button
-        type="button"
-        className="size-touch text-ink"
-        aria-label={t('device.timePicker.nextMonth')}
+        onPress={() => onStep(-1)}
+      />
+      <IconButton
+        icon={ChevronRightIcon}
+        label={t('device.timePicker.nextMonth')}
         disabled={!hasNext}
-        onClick={() => onStep(1)}>
-        ›
-      </button>
-    </div>
+        onPress={() => onStep(1)}
+      />
+    </View>
   );
 }

@@ -1,4 +1,6 @@
 import {type ReactNode, useId} from 'react';
+import {Icon} from '../../../components/icons/Icon';
+import {ChevronRightIcon} from '../../../components/icons/icons';
 
 interface NumberSelectProps {
   label: string;
@@ -38,7 +40,9 @@ export function NumberSelect({
           </option>
         ))}
       </select>
-      <span className="pointer-events-none absolute bottom-4 right-4">▾</span>
+      <span className="pointer-events-none absolute bottom-4 right-4 rotate-90">
+        <Icon icon={ChevronRightIcon} size={16} />
+      </span>
     </div>
   );
 }
