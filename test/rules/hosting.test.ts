@@ -1,6 +1,11 @@
-import {planStarts, seriesDates} from '@turnout/contract';
+import {
+  announceProblem,
+  newEventFrom,
+  planStarts,
+  seriesDates,
+} from '@turnout/contract';
 import {at, timeZone} from '../support/chicago';
-import {anEvent, clockAt, verdictOf} from './support/scenes';
+import {anEvent, clockAt, verdict, verdictOf} from './support/scenes';
 
 function plan({venue = {}, facts = {}, ...draft}) {
   return planStarts(
@@ -38,6 +43,24 @@ test.each([
   [{facts: {upcomingCount: 50}, hostClubId: 'club'}, 'ok'],
 ])('a draft with %j → %s', (draft, expected) => {
   expect(verdictOf(() => plan(draft))).toBe(expected);
+});
+
+test.each([
+  [null, true, {hostUserId: 'ana', registeredCount: 1}],
+  [null, false, {hostUserId: 'ana', registeredCount: 0}],
+  ['club', true, {hostUserId: null, registeredCount: 0}],
+])('host club %s, host plays %s → %j', (hostClubId, hostPlays, stored) => {
+  const draft = {hostClubId, hostPlays, start: at('18:00'), repeatWeeks: 2};
+  expect(newEventFrom(draft, 'ana')).toEqual({hostClubId, ...stored});
+});
+
+test.each([
+  [19, '18:59:59', 'ok'],
+  [20, '12:00', 'too_many_announcements'],
+  [0, '19:00', 'event_ended'],
+])('announcing after %i others at %s → %s', (sent, time, expected) => {
+  const problem = announceProblem(anEvent(), sent, clockAt(time));
+  expect(verdict(problem)).toBe(expected);
 });
 
 describe('a weekly series', () => {

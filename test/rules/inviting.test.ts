@@ -5,6 +5,7 @@ import {
   invitationStates,
   inviteProblem,
   nudgeProblem,
+  openLinkProblem,
   planInvitations,
   registrationStates,
   takeBackProblem,
@@ -88,6 +89,22 @@ test('a series invitation covers just the dates with no seat, invitation or ban'
     }),
   );
 });
+
+test.each([
+  [[], false, '18:59:59', 'ok'],
+  [[], false, '19:00', 'event_ended'],
+  [[], true, '19:00', 'link_turned_off'],
+  [['removed'], false, '12:00', 'removed_from_event'],
+  [['removed', 'pending'], false, '12:00', 'ok'],
+])(
+  'a link opened standing %j, blocked %s, at %s → %s',
+  (states, isBlocked, time, expected) => {
+    const opener = {...standing(...states), isBlocked};
+    expect(verdict(openLinkProblem(event, opener, clockAt(time)))).toBe(
+      expected,
+    );
+  },
+);
 
 test('200 invitations a day', () => {
   expect(verdict(dailyLimitProblem(150, 50))).toBe('ok');

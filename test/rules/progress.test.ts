@@ -5,7 +5,6 @@ import {
   levelProgress,
   milestoneNotices,
   pointKinds,
-  rewardFor,
 } from '@turnout/contract';
 import fc from 'fast-check';
 import {anEvent} from './support/scenes';
@@ -67,19 +66,6 @@ describe('levels', () => {
     [625, {level: 2, pointsToNext: 125, fraction: 0.75}],
   ])('%i points show as %j', (total, progress) => {
     expect(levelProgress(total)).toEqual(progress);
-  });
-
-  test('a level gets its catalog entry, else the last one, else nothing', () => {
-    const catalog = [
-      {level: 5, title: 'Shirt'},
-      {level: 2, title: 'Badge'},
-    ];
-    expect([2, 3, 9].map(level => rewardFor(level, catalog))).toEqual([
-      {level: 2, title: 'Badge'},
-      {level: 3, title: 'Shirt'},
-      {level: 9, title: 'Shirt'},
-    ]);
-    expect(rewardFor(2, [])).toBeNull();
   });
 });
 

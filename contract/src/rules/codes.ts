@@ -17,7 +17,7 @@ export function codeFrom(randomBytes: Uint8Array): string {
 
 /** The stored form of a code as it was typed, or pasted inside its link. */
 export function readCode(typed: string): string {
-  const text = /\/(?:i|invite)\/([\w-]+)/.exec(typed)?.[1] ?? typed;
+  const text = /\/(?:i|invite)\/([\w-]+)/i.exec(typed)?.[1] ?? typed;
   return withDash(
     text
       .normalize('NFKC')

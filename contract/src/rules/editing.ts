@@ -2,7 +2,7 @@ import {isEqual} from 'date-fns/isEqual';
 import {refuse, refuseIf} from '../errors/ApiError';
 import type {Problem} from '../errors/problems';
 import type {EventFields} from '../schemas/hosting';
-import {startProblem} from './hosting';
+import {kindProblem, startProblem, type EventKind} from './hosting';
 import {overlapProblem, type Booking} from './schedule';
 import type {SeatedEvent} from './seats';
 import {followMove} from './series';
@@ -11,7 +11,8 @@ import {overProblem, phaseOf, type Slot, type TimedEvent} from './time';
 type StoredFields = Omit<EventFields, 'start'> & {start: Date};
 
 export type EditableEvent = SeatedEvent &
-  StoredFields & {anyoneCheckedIn: boolean};
+  StoredFields &
+  EventKind & {anyoneCheckedIn: boolean};
 
 /** Whether time, duration and category can no longer change. */
 export function isScheduleFrozen(
@@ -54,6 +55,7 @@ function editProblem(
   }
   const moved = !isEqual(before.start, after.start);
   return (
+    kindProblem(after) ??
     (moved ? startProblem(after.start, now) : null) ??
     capacityProblem(after.capacity, after.registeredCount)
   );

@@ -1,5 +1,4 @@
 import {addHours} from 'date-fns/addHours';
-import {startOfMinute} from 'date-fns/startOfMinute';
 import {subMinutes} from 'date-fns/subMinutes';
 import {refuse, refuseIf} from '../errors/ApiError';
 import type {Problem} from '../errors/problems';
@@ -9,7 +8,12 @@ import type {EventDraft} from '../schemas/hosting';
 import type {Venue} from '../schemas/venues';
 import {overlapProblem, type Booking} from './schedule';
 import {freeStarts, seriesDates} from './series';
-import {overProblem, type Instant, type TimedEvent} from './time';
+import {
+  overProblem,
+  withoutSeconds,
+  type Instant,
+  type TimedEvent,
+} from './time';
 
 export const userCategories: readonly Category[] = ['play', 'training'];
 
@@ -19,7 +23,7 @@ export function latestStart(now: Date): Date {
 
 export function startProblem(start: Instant, now: Date): Problem | null {
   const instant = new Date(start);
-  if (instant < subMinutes(startOfMinute(now), limits.startGraceMin)) {
+  if (instant < subMinutes(withoutSeconds(now), limits.startGraceMin)) {
     return {code: 'start_in_past'};
   }
   return instant > latestStart(now) ? {code: 'start_too_far'} : null;
@@ -39,20 +43,27 @@ function hostProblem(
   {venue, managesClub}: HostingFacts,
 ): Problem | null {
   if (draft.hostClubId === null) {
-    if (!venue.allowsUserEvents) {
-      return {code: 'venue_restricted'};
-    }
-    return userCategories.includes(draft.category)
-      ? null
-      : {code: 'category_for_clubs'};
+    return venue.allowsUserEvents ? null : {code: 'venue_restricted'};
   }
   if (!managesClub) {
     return {code: 'not_club_manager'};
   }
-  if (venue.clubId !== draft.hostClubId) {
-    return {code: 'not_club_venue'};
+  return venue.clubId === draft.hostClubId ? null : {code: 'not_club_venue'};
+}
+
+export type EventKind = Pick<
+  EventDraft,
+  'hostClubId' | 'category' | 'inviteOnly'
+>;
+
+/** Users host play and training; what a club hosts is open to all. */
+export function kindProblem(event: EventKind): Problem | null {
+  if (event.hostClubId !== null) {
+    return event.inviteOnly ? {code: 'club_event_private'} : null;
   }
-  return draft.inviteOnly ? {code: 'club_event_private'} : null;
+  return userCategories.includes(event.category)
+    ? null
+    : {code: 'category_for_clubs'};
 }
 
 /** The starts of the events that a draft creates. Throws if it is refused. */
@@ -64,6 +75,7 @@ export function planStarts(
   const {bookings, venue, upcomingCount} = facts;
   refuseIf(
     hostProblem(draft, facts) ??
+      kindProblem(draft) ??
       startProblem(draft.start, now) ??
       overlapProblem(draft, bookings, venue.timeZone),
   );

@@ -31,6 +31,7 @@ const newPasswordSchema = z
 
 const resetCodeSchema = z
   .string('reset_code_invalid')
+  .normalize('NFKC')
   .overwrite(code => code.replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'reset_code_invalid');
 

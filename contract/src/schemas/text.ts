@@ -9,9 +9,12 @@ interface Length {
 const unreadable = /[^\P{Cc}\n\t]|\p{Cs}/u;
 // Zero-width joiners are not among these: emoji and Persian need them.
 const invisible = /[\u200B\u2060\uFEFF]/g;
+const visible = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 
 function tidy(text: string): string {
-  return text.replace(invisible, '').normalize('NFC').trim();
+  return visible.test(text)
+    ? text.replace(invisible, '').normalize('NFC').trim()
+    : '';
 }
 
 /** Counts as PostgreSQL's char_length will count the stored text. */
