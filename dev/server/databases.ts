@@ -36,8 +36,14 @@ async function administer(
   await act(client).finally(() => client.end());
 }
 
-export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+export function createDatabaseIfMissing(
+  databaseUrl: string,
+  copyOfUrl?: string,
+): Promise<void> {
   const name = nameIn(databaseUrl);
+  const template = escapeIdentifier(
+    copyOfUrl ? nameIn(copyOfUrl) : 'template0',
+  );
   return administer(databaseUrl, async client => {
     // Commands that start together take turns, until they disconnect.
     await client.query('select pg_advisory_lock(hashtext($1))', [name]);
@@ -47,7 +53,7 @@ export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
     );
     if (!rowCount) {
       await client.query(
-        `create database ${escapeIdentifier(name)} template template0 encoding 'UTF8'`,
+        `create database ${escapeIdentifier(name)} template ${template} encoding 'UTF8'`,
       );
     }
   });

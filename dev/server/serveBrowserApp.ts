@@ -36,6 +36,8 @@ export async function serveBrowserApp({
       setupExitSignals: false,
       client: {
         logging: 'warn',
+        // The page's own address, whichever name it was opened by.
+        webSocketURL: 'auto://0.0.0.0:0/ws',
         overlay: {warnings: false, runtimeErrors: false},
       },
       proxy: serverUrl

@@ -1,0 +1,47 @@
+import type {Coordinates} from '@turnout/contract';
+import type {LocationService} from '../src/device/location';
+import {createStoredStore} from '../src/store/deviceStorage';
+import {queryClient} from '../src/store/queryCache';
+import {startingPosition} from './demo/chicago';
+
+export interface Standpoint {
+  /** Null for wherever the device really is. */
+  place: (Coordinates & {name: string}) | null;
+  metresOff: number;
+}
+
+export const startingPlace = {...startingPosition, name: 'Oz Park'};
+
+/** Too far to check in. */
+export const outOfReachM = 500;
+
+const metresPerDegree = 111_195;
+
+export const useStandpoint = createStoredStore<Standpoint>('standpoint', {
+  place: startingPlace,
+  metresOff: 0,
+});
+
+export function stand(change: Partial<Standpoint>): void {
+  useStandpoint.setState(change);
+  void queryClient.invalidateQueries();
+}
+
+export function movableLocation(real: LocationService): LocationService {
+  return {
+    ...real,
+    async getFix() {
+      await useStandpoint.restored;
+      const {place, metresOff} = useStandpoint.getState();
+      if (!place) {
+        return real.getFix();
+      }
+      const lat = place.lat - metresOff / metresPerDegree;
+      return {lat, lng: place.lng, accuracy: 10, ageMs: 0, mocked: false};
+    },
+    async getPermission() {
+      await useStandpoint.restored;
+      return useStandpoint.getState().place ? 'granted' : real.getPermission();
+    },
+  };
+}
