@@ -1,0 +1,35 @@
+import {useNavigation} from '@react-navigation/native';
+import {phaseOf, userCategories, type EventDetail} from '@turnout/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {RepeatIcon} from '../../components/icons/icons';
+import {useNow} from '../../hooks/useNow';
+import {WriteButton} from '../shared/WriteButton';
+
+export function canPlayAgain(event: EventDetail, now: Date): boolean {
+  return (
+    phaseOf(event, now) === 'ended' &&
+    event.venue.allowsUserEvents &&
+    userCategories.includes(event.category)
+  );
+}
+
+export function PlayAgainButton({
+  event,
+}: {
+  event: EventDetail;
+}): ReactElement | null {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  if (!canPlayAgain(event, useNow())) {
+    return null;
+  }
+
+  return (
+    <WriteButton
+      icon={RepeatIcon}
+      label={t('hosting.playAgain')}
+      onPress={() => navigate('PlayAgain', {eventId: event.id})}
+    />
+  );
+}

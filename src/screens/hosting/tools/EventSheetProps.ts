@@ -1,0 +1,7 @@
+import type {EventDetail} from '@turnout/contract';
+
+export interface EventSheetProps {
+  event: EventDetail;
+  open: boolean;
+  onClose(): void;
+}

@@ -1,0 +1,62 @@
+import type {Person} from '@turnout/contract';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {InfoRow} from '../../../components/content/InfoRow';
+import {showToast} from '../../../components/feedback/showToast';
+import {CancelIcon} from '../../../components/icons/icons';
+import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
+import {useRemoveAttendee} from '../../../hooks/hosting/writes';
+import {useIsOffline} from '../../../store/connection';
+import {problemText} from '../../../utils/problemText';
+
+interface RemoveAttendeeProps {
+  eventId: string;
+  person: Person;
+  onRemoved(): void;
+}
+
+export function RemoveAttendee({
+  eventId,
+  person,
+  onRemoved,
+}: RemoveAttendeeProps): ReactElement {
+  const {t} = useTranslation();
+  const isOffline = useIsOffline();
+  const remove = useRemoveAttendee(eventId);
+  const [isAsking, setAsking] = useState(false);
+  const name = person.displayName;
+  const close = (): void => setAsking(false);
+  // The question lies over the person's card, so it has to leave first.
+  const finish = (): void => {
+    if (remove.isSuccess) {
+      showToast({title: t('hosting.remove.done', {name}), tone: 'success'});
+      onRemoved();
+    }
+  };
+
+  return (
+    <>
+      <InfoRow
+        destructive
+        icon={CancelIcon}
+        title={t('hosting.remove.action')}
+        trailing={null}
+        disabled={isOffline}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmSheet
+        destructive
+        open={isAsking}
+        title={t('hosting.remove.title', {name})}
+        message={t('hosting.remove.message')}
+        confirmLabel={t('hosting.remove.confirm')}
+        loading={remove.isPending}
+        disabled={isOffline}
+        error={remove.error ? problemText(remove.error) : undefined}
+        onConfirm={() => remove.mutate(person.id, {onSuccess: close})}
+        onClose={close}
+        onClosed={finish}
+      />
+    </>
+  );
+}
