@@ -3,8 +3,8 @@ const phoneProject = require('./test/support/phone/project');
 const onNode = {
   testEnvironment: 'node',
   transform: {'\\.[jt]s$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
-  // The server's template library is published as an ES module only.
-  transformIgnorePatterns: ['/node_modules/(?!@remix-run/)'],
+  // These are published as ES modules only.
+  transformIgnorePatterns: ['/node_modules/(?!@remix-run/|uuid/)'],
   setupFiles: ['<rootDir>/test/support/seedProperties.ts'],
 };
 
@@ -12,6 +12,7 @@ module.exports = {
   testTimeout: 30_000,
   projects: [
     {...onNode, displayName: 'rules', roots: ['<rootDir>/test/rules']},
+    {...onNode, displayName: 'api', roots: ['<rootDir>/test/api']},
     {...onNode, displayName: 'server', roots: ['<rootDir>/test/server']},
     phoneProject('ios', ['test/app', 'test/device']),
     phoneProject('android', ['test/device/phone']),

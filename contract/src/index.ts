@@ -17,6 +17,7 @@ export * from './rules/levels';
 export * from './rules/localTime';
 export * from './rules/notices';
 export * from './rules/points';
+export * from './rules/postalCodes';
 export * from './rules/rewards';
 export * from './rules/schedule';
 export * from './rules/seats';

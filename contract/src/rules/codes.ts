@@ -27,12 +27,3 @@ export function readCode(typed: string): string {
       .replace(/[IL]/g, '1'),
   );
 }
-
-/** What to look a postal code up by: as typed, then without a ZIP+4 ending. */
-export function postalLookupKeys(typed: string): string[] {
-  const key = typed
-    .normalize('NFKC')
-    .toUpperCase()
-    .replace(/[\s\u2010-\u2015-]/g, '');
-  return /^\d{9}$/.test(key) ? [key, key.slice(0, 5)] : [key];
-}

@@ -1,14 +1,13 @@
 import {
+  homeAt,
   refuse,
   userSchema,
   type ParsedInput,
-  type User,
+  type PostalPlace,
 } from '@turnout/contract';
 import type {Context, UserContext} from '../context';
 import type {Reply} from '../http/Route';
 import {lookUpPostalCode} from './postalCodes';
-
-type Home = Pick<User, 'homePostalCode' | 'homeLat' | 'homeLng'>;
 
 const userColumns = userSchema.keyof().options;
 
@@ -24,13 +23,14 @@ export async function getMe({
   return user ?? refuse('signed_out');
 }
 
-async function homeAt(context: Context, typed: string | null): Promise<Home> {
-  if (!typed) {
-    return {homePostalCode: null, homeLat: null, homeLng: null};
-  }
-  const {code, lat, lng} =
-    (await lookUpPostalCode(context, typed)) ?? refuse('postal_code_unknown');
-  return {homePostalCode: code, homeLat: lat, homeLng: lng};
+async function placeOf(
+  context: Context,
+  typed: string | null,
+): Promise<PostalPlace | null> {
+  return typed
+    ? ((await lookUpPostalCode(context, typed)) ??
+        refuse('postal_code_unknown'))
+    : null;
 }
 
 export async function updateMe(
@@ -40,7 +40,9 @@ export async function updateMe(
   if (Object.keys(body).length > 0) {
     const {homePostalCode} = body;
     const home =
-      homePostalCode === undefined ? {} : await homeAt(context, homePostalCode);
+      homePostalCode === undefined
+        ? {}
+        : homeAt(await placeOf(context, homePostalCode));
     await context.db
       .updateTable('users')
       .set({...body, ...home})

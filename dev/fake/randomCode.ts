@@ -1,0 +1,5 @@
+import {codeFrom, codeLength} from '@turnout/contract';
+
+export function randomCode(): string {
+  return codeFrom(crypto.getRandomValues(new Uint8Array(codeLength)));
+}
