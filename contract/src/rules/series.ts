@@ -53,3 +53,13 @@ export function followMove(
   const time = addLocalDays(toLocalTime(move.to, timeZone), daysLater);
   return fromLocalTime(time, timeZone);
 }
+
+/** The dates of each series together, and every other event alone. */
+export function groupBySeries<
+  Event extends {id: string; seriesId: string | null},
+>(events: Event[]): Event[][] {
+  const keyOf = (event: Event): string => event.seriesId ?? event.id;
+  return [...new Set(events.map(keyOf))].map(key =>
+    events.filter(event => keyOf(event) === key),
+  );
+}

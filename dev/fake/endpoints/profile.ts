@@ -1,4 +1,5 @@
 import {
+  groupBySeries,
   homeAt,
   phaseOf,
   postalLookupKeys,
@@ -7,6 +8,7 @@ import {
 } from '@turnout/contract';
 import {cancelDates} from '../cancelDates';
 import type {Context, Handlers, UserContext} from '../context';
+import {byStart} from '../ordering';
 import {leaveEvent} from '../seats';
 import {requirePassword} from './auth';
 
@@ -80,10 +82,12 @@ export const profileHandlers = {
   deleteMe(context, {body}) {
     const {db, userId, now} = context;
     requirePassword(context, body.password);
-    db.events
+    const calledOff = db.events
       .all({hostUserId: userId})
-      .filter(event => phaseOf(event, now) === 'upcoming')
-      .forEach(event => cancelDates(context, [event], userId));
+      .filter(event => phaseOf(event, now) === 'upcoming');
+    for (const dates of groupBySeries(byStart(calledOff))) {
+      cancelDates(context, dates, userId);
+    }
     for (const {eventId} of db.registrations.all({userId})) {
       leaveEvent(context, db.events.get({id: eventId}), userId);
     }

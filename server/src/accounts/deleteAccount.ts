@@ -1,4 +1,10 @@
-import {phaseOf, seatStates, type ParsedInput} from '@turnout/contract';
+import {
+  groupBySeries,
+  phaseOf,
+  seatStates,
+  type ParsedInput,
+} from '@turnout/contract';
+import {sql} from 'kysely';
 import {leaveEvent} from '../attendance/seats';
 import type {UserContext} from '../context';
 import {cancelDates} from '../events/cancelEvent';
@@ -26,6 +32,26 @@ async function lockTiedEvents({db, userId}: UserContext): Promise<TiedEvent[]> {
   return events.map(event => ({...event, holdsSeat: seated.has(event.id)}));
 }
 
+/** Free text may name its author. Titles stay, as other people's record. */
+async function eraseOwnWords({db, userId}: UserContext): Promise<void> {
+  await db
+    .updateTable('events')
+    .set({description: '', cancelReason: null})
+    .where('hostUserId', '=', userId)
+    .execute();
+  await db
+    .deleteFrom('notifications')
+    .where(eb => eb.and({actorId: userId, type: 'announcement'}))
+    .execute();
+  await db
+    .updateTable('notifications')
+    .set({
+      notice: sql`jsonb_set(notice, '{reason}', '""', create_if_missing => false)`,
+    })
+    .where(eb => eb.and({actorId: userId, type: 'event_changed'}))
+    .execute();
+}
+
 export async function deleteAccount(
   context: UserContext,
   {body}: ParsedInput<'deleteMe'>,
@@ -33,20 +59,21 @@ export async function deleteAccount(
   const {db, userId, now} = context;
   await requirePassword(context, body.password);
 
-  for (const event of await lockTiedEvents(context)) {
-    const isCalledOff =
-      event.hostUserId === userId && phaseOf(event, now) === 'upcoming';
-    if (isCalledOff) {
-      await cancelDates(context, [event], {reason: '', actorId: userId});
-    }
-    if (event.holdsSeat) {
-      const status = isCalledOff ? 'cancelled' : event.status;
-      await leaveEvent(context, {...event, status}, userId, {
-        from: 'registered',
-        to: 'withdrawn',
-      });
-    }
+  const tied = await lockTiedEvents(context);
+  const calledOff = tied.filter(
+    event => event.hostUserId === userId && phaseOf(event, now) === 'upcoming',
+  );
+  for (const dates of groupBySeries(calledOff)) {
+    await cancelDates(context, dates, {reason: '', actorId: userId});
   }
+  for (const event of tied.filter(({holdsSeat}) => holdsSeat)) {
+    const status = calledOff.includes(event) ? 'cancelled' : event.status;
+    await leaveEvent(context, {...event, status}, userId, {
+      from: 'registered',
+      to: 'withdrawn',
+    });
+  }
+  await eraseOwnWords(context);
   // Everything else that is theirs goes with the row.
   await db.deleteFrom('users').where('id', '=', userId).execute();
 }
