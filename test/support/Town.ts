@@ -2,7 +2,7 @@ import {advance, endOf} from '@turnout/contract';
 import {subDays} from 'date-fns/subDays';
 import type {Backend} from './Backend';
 import {Caller} from './Caller';
-import {at, timeZone} from './chicago';
+import {at, timeZone, wickerPark} from './chicago';
 import {Person} from './Person';
 
 let serial = 0;
@@ -38,8 +38,7 @@ export class Town {
     return this.backend.insert('venues', {
       name: 'Wicker Park Court',
       type: 'street_pitch',
-      lat: 41.9076,
-      lng: -87.6766,
+      ...wickerPark,
       addressText: '1425 N Damen Ave',
       allowsUserEvents: true,
       timeZone,

@@ -12,6 +12,8 @@ export function at(time: string, day = today): string {
   return new Date(minute.getTime() + seconds * 1000).toISOString();
 }
 
+export const wickerPark = {lat: 41.9076, lng: -87.6766};
+
 const metresPerDegree = 111_195;
 
 /** A good position fix, so many metres north of a venue. */

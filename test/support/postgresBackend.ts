@@ -32,8 +32,8 @@ export async function accessTables(db, clock) {
 }
 
 /** The real server, over HTTP. `server` is what `startTestServer` gave. */
-export async function openPostgresBackend(environment = {}) {
-  const server = await startTestServer(environment);
+export async function openPostgresBackend(environment = {}, webRoot?) {
+  const server = await startTestServer(environment, webRoot);
   const {api, clock, db, inbox, resources} = server;
 
   const backend: Backend = {

@@ -10,9 +10,9 @@ import {createServer} from '../../server/src/createServer';
 import {readSettings} from '../../server/src/settings';
 import {createHttpApi} from '../../src/services/httpApi';
 
-export async function createTestDatabase() {
+export async function createTestDatabase(copyOfUrl?) {
   const url = siblingUrl(`turnout_test_${randomBytes(6).toString('hex')}`);
-  await createDatabaseIfMissing(url);
+  await createDatabaseIfMissing(url, copyOfUrl);
   return url;
 }
 
@@ -27,7 +27,7 @@ export function testEnvironment(databaseUrl, inbox) {
 }
 
 /** The real server in this process, on a database of its own unless given one. */
-export async function startTestServer(environment = {}) {
+export async function startTestServer(environment = {}, webRoot?) {
   const databaseUrl = environment.DATABASE_URL ?? (await createTestDatabase());
   const inbox = await openInbox();
   const clock = new MovableClock();
@@ -36,8 +36,9 @@ export async function startTestServer(environment = {}) {
     ...testEnvironment(databaseUrl, inbox),
     ...environment,
   });
-  const server = await createServer({settings, clock});
-  const url = await server.app.listen({host: '127.0.0.1', port: 0});
+  const server = await createServer({settings, clock, webRoot});
+  const port = Number(environment.PORT ?? 0);
+  const url = await server.app.listen({host: '127.0.0.1', port});
 
   return {
     ...server,
