@@ -1,7 +1,7 @@
 import type {NotNull} from 'kysely';
 import type {Context} from '../context';
 import type {EventRow} from '../events/eventRows';
-import {sweepEvents} from '../work/sweepEvents';
+import {sweepEvents, type SweepContext} from '../work/sweepEvents';
 import {settleCheckIns} from './checkOut';
 
 async function endEvent(context: Context, event: EventRow): Promise<void> {
@@ -36,7 +36,7 @@ async function endEvent(context: Context, event: EventRow): Promise<void> {
     .execute();
 }
 
-export function endDueEvents(context: Context): Promise<void> {
+export function endDueEvents(context: SweepContext): Promise<void> {
   return sweepEvents(
     context,
     events => events.where('endsAt', '<=', context.now).orderBy('endsAt'),

@@ -1,9 +1,8 @@
-import type {Context} from '../context';
-import {sweepEvents} from '../work/sweepEvents';
+import {sweepEvents, type SweepContext} from '../work/sweepEvents';
 import {cancelDates} from './cancelEvent';
 
 /** Follows up an operator who archived a venue or suspended a host. */
-export function cancelOrphanedEvents(context: Context): Promise<void> {
+export function cancelOrphanedEvents(context: SweepContext): Promise<void> {
   const upcoming = context.db
     .selectFrom('events')
     .select('events.id')

@@ -2,7 +2,7 @@ import {limits, noticedEvent} from '@turnout/contract';
 import {addMinutes} from 'date-fns/addMinutes';
 import type {Context} from '../context';
 import type {EventRow} from '../events/eventRows';
-import {sweepEvents} from '../work/sweepEvents';
+import {sweepEvents, type SweepContext} from '../work/sweepEvents';
 import {notify} from './notify';
 
 async function remind(context: Context, event: EventRow): Promise<void> {
@@ -32,7 +32,7 @@ async function remind(context: Context, event: EventRow): Promise<void> {
 }
 
 /** Reminds registrants once, as check-in opens. */
-export function sendReminders(context: Context): Promise<void> {
+export function sendReminders(context: SweepContext): Promise<void> {
   const {now} = context;
   return sweepEvents(
     context,

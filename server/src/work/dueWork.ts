@@ -2,6 +2,7 @@ import {endDueEvents} from '../attendance/endDueEvents';
 import {openContext, type Context, type Resources} from '../context';
 import {cancelOrphanedEvents} from '../events/cancelOrphanedEvents';
 import {sendReminders} from '../notifications/sendReminders';
+import {repeat, type Routine} from './repeat';
 
 const intervalMs = 5000;
 
@@ -25,39 +26,13 @@ const sweeps = [
   dropExpiredRows,
 ];
 
-export interface DueWork {
-  /** Resolves once all that is due by the clock has been done. */
-  run(): Promise<void>;
-  stop(): Promise<void>;
-}
-
 /** Every server sweeps; row locks make each piece of work happen once. */
-export function startDueWork(resources: Resources): DueWork {
-  let latest = Promise.resolve();
-  let waiting = 0;
-
-  async function sweepAll(): Promise<void> {
+export function startDueWork(resources: Resources): Routine {
+  return repeat(async stopping => {
     for (const sweep of sweeps) {
-      await sweep(openContext(resources)).catch((err: unknown) =>
+      await sweep({...openContext(resources), stopping}).catch((err: unknown) =>
         resources.log.error({err, sweep: sweep.name}, 'sweep failed'),
       );
     }
-    waiting -= 1;
-  }
-
-  function run(): Promise<void> {
-    waiting += 1;
-    latest = latest.then(sweepAll);
-    return latest;
-  }
-
-  const timer = setInterval(() => waiting === 0 && run(), intervalMs);
-  void run();
-  return {
-    run,
-    stop: () => {
-      clearInterval(timer);
-      return latest;
-    },
-  };
+  }, intervalMs);
 }
