@@ -1,5 +1,5 @@
 import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
-import {Pool} from 'pg';
+import {Client, Pool, type PoolClient} from 'pg';
 import type {Tables} from './tables';
 
 export type Db = Kysely<Tables>;
@@ -14,9 +14,27 @@ export function openPool(databaseUrl: string, size: number): Pool {
     max: size,
     application_name: 'turnout',
     connectionTimeoutMillis: 10_000,
+    // Without probes, a database that vanishes with no goodbye is awaited forever.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
   })
     .on('error', leaveToQueries)
     .on('connect', client => client.on('error', leaveToQueries));
+}
+
+/**
+ * The pool, for a library that borrows a client to LISTEN on and never returns
+ * one that has died. Such clients would fill the real pool and keep it from
+ * ending, so each is a connection apart.
+ */
+export function withOwnListener(pool: Pool, onListening: () => void): Pool {
+  async function connect(): Promise<PoolClient> {
+    const client = new Client(pool.options).on('error', leaveToQueries);
+    await client.connect();
+    client.once('drain', onListening);
+    return Object.assign(client, {release: () => void client.end()});
+  }
+  return {query: pool.query.bind(pool), connect} as Pool;
 }
 
 /** Destroying the result ends the pool. */

@@ -2,9 +2,9 @@ import {createAdapter} from '@socket.io/postgres-adapter';
 import type {SocketEvents} from '@turnout/contract';
 import type {FastifyInstance} from 'fastify';
 import type {Pool} from 'pg';
-import {Server} from 'socket.io';
+import {Server, type Socket} from 'socket.io';
 import {findSession} from '../accounts/sessions';
-import type {Db} from '../db/connection';
+import {withOwnListener, type Db} from '../db/connection';
 import {anyOf} from '../db/expressions';
 import {notificationJson} from './json';
 
@@ -54,22 +54,32 @@ async function deliverHere(
   }
 }
 
+/** Resolves to the reason if the socket is refused. Anyone may send anything. */
+async function admit(pool: Pool, socket: Socket): Promise<Error | undefined> {
+  const token: unknown = socket.handshake.auth.token;
+  const session = typeof token === 'string' && (await findSession(pool, token));
+  if (!session) {
+    return new Error('signed_out');
+  }
+  await socket.join(session.sessionHash);
+}
+
 export function openSockets(app: FastifyInstance, db: Db, pool: Pool): Sockets {
   const report = (err: unknown): void => app.log.warn({err}, 'push failed');
+  // Pushes are lost while this server is not listening. Apps whose transport
+  // closes reconnect, and then catch up from the list.
+  const haveAppsCatchUp = (): void =>
+    io.sockets.sockets.forEach(socket => socket.conn.close());
   const io: SocketServer = new Server(app.server, {
-    adapter: createAdapter(pool, {errorHandler: report}),
+    adapter: createAdapter(withOwnListener(pool, haveAppsCatchUp), {
+      errorHandler: report,
+    }),
     serveClient: false,
     maxHttpBufferSize: 4096,
   });
 
   io.use((socket, next) => {
-    findSession(pool, String(socket.handshake.auth.token)).then(
-      async session => {
-        await (session && socket.join(session.sessionHash));
-        next(session ? undefined : new Error('signed_out'));
-      },
-      () => next(new Error('unavailable')),
-    );
+    admit(pool, socket).then(next, () => next(new Error('unavailable')));
   });
 
   const deliver = (batchId: string): void =>
