@@ -10,7 +10,6 @@ const fromRoot = (...parts) => path.join(__dirname, ...parts);
 // These publish JSX or worklets that still need Babel.
 const uncompiledLibraries = [
   '@gorhom/bottom-sheet',
-  'react-native-css-interop',
   'react-native-gesture-handler',
   'react-native-qrcode-svg',
   'react-native-reanimated',
@@ -21,11 +20,17 @@ const uncompiledLibraries = [
 function rulesFor(mode) {
   const babel = {
     loader: 'babel-loader',
+    // Some libraries are CommonJS, so Babel must tell each file's kind.
+    options: {cwd: __dirname, envName: mode, sourceType: 'unambiguous'},
+  };
+  // The React Native preset would rewrite this library's `const x = require()`
+  // lines, and webpack would then keep all of react-native-web for it.
+  const jsxOnly = {
+    loader: 'babel-loader',
     options: {
-      cwd: __dirname,
-      envName: mode,
-      // Some of the libraries are CommonJS and must not gain `import` lines.
-      sourceType: 'unambiguous',
+      ...babel.options,
+      configFile: false,
+      presets: ['nativewind/babel'],
     },
   };
   const svgr = {
@@ -37,6 +42,13 @@ function rulesFor(mode) {
     {test: /\.m?js$/, resolve: {fullySpecified: false}},
     {test: /\.(js|tsx?)$/, exclude: /node_modules/, use: babel},
     {test: /\.(js|tsx?)$/, include: uncompiledLibraries, use: babel},
+    {
+      test: /\.js$/,
+      include: fromRoot('node_modules/react-native-css-interop'),
+      use: jsxOnly,
+    },
+    // Lets each icon land in the chunk that draws it.
+    {include: fromRoot('src/components/icons'), sideEffects: false},
     {test: /\.png$/, type: 'asset/resource'},
     {test: /\.svg$/, issuer: /\.tsx?$/, use: [babel, svgr]},
     {test: /\.css$/, use: [CssExtractPlugin.loader, 'css-loader']},
