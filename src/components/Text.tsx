@@ -43,6 +43,7 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
+      aria-level={props.role === 'heading' ? 1 : undefined}
       className={`${variants[variant]} ${tones[tone]} ${className}`}
       {...props}
     />

@@ -28,7 +28,7 @@ export function TrophyCup({
   const id = useId();
   const colors = useColors();
   const {shine, shade} = locked
-    ? {shine: colors.fieldEdge, shade: colors.hairline}
+    ? {shine: colors.hairline, shade: colors.hairline}
     : metals[tier];
   const emblem = locked
     ? LockIcon
@@ -62,7 +62,7 @@ export function TrophyCup({
         <Icon
           icon={emblem}
           size={size * 0.3}
-          color={locked ? 'quiet' : 'night'}
+          color={locked ? 'faint' : 'night'}
         />
       </View>
     </View>

@@ -33,7 +33,10 @@ export function Stepper({
   const {t} = useTranslation();
 
   return (
-    <View role="group" aria-label={label} className="flex-row items-center">
+    <View
+      role="group"
+      aria-label={label}
+      className="-mx-2 flex-row items-center">
       <StepButton
         icon={MinusIcon}
         label={t('common.decrease', {label})}

@@ -49,13 +49,16 @@ export function TabBarItem({
         badge > 0 ? t('common.tabWithBadge', {label, count: badge}) : label
       }
       onPress={onPress}
-      className="min-w-touch shrink grow flex-row items-center justify-center rounded-full px-1">
+      className="min-w-touch shrink grow flex-row items-center justify-center rounded-full px-2.5">
       <Animated.View style={[StyleSheet.absoluteFill, pillStyle]}>
         <View className="flex-1 rounded-full bg-ink" />
       </Animated.View>
       {/* On the narrowest phones the pill has room for its label alone. */}
       <View className={active ? 'hidden roomy:flex' : ''}>
-        <Icon icon={icon} size={24} color={active ? 'onInk' : 'faint'} />
+        <Icon icon={icon} size={24} color="faint" />
+        <Animated.View style={[StyleSheet.absoluteFill, pillStyle]}>
+          <Icon icon={icon} size={24} color="onInk" />
+        </Animated.View>
         {badge > 0 && !active && <Badge count={badge} />}
       </View>
       <Animated.View style={[{flexShrink: 1, overflow: 'hidden'}, labelStyle]}>

@@ -31,7 +31,7 @@ export function TabHeader({
       className="z-10 rounded-b-sheet bg-card"
       style={[shadows.card, {paddingTop: top}]}>
       <View className="flex-row items-center gap-2 px-gutter py-3.5">
-        <View className="-ml-1 hidden roomy:flex">
+        <View className="-ml-1 hidden min-[375px]:flex">
           <Logo />
         </View>
         <Text
@@ -39,7 +39,7 @@ export function TabHeader({
           variant="heading"
           numberOfLines={1}
           maxFontSizeMultiplier={1.3}
-          className="flex-1">
+          className="flex-1 max-roomy:text-[17px]">
           {title}
         </Text>
         <View className="min-h-9 flex-row items-center gap-1 rounded-full bg-page px-3">

@@ -24,6 +24,11 @@ interface Parallax {
   isArtworkCovered: boolean;
 }
 
+function shareOf(offset: number, from: number, to: number): number {
+  'worklet';
+  return interpolate(offset, [from, to], [0, 1], Extrapolation.CLAMP);
+}
+
 /** `travel` is how far the panel scrolls before it meets the header. */
 export function useParallax(travel: number): Parallax {
   const lag = useReducedMotion() ? 0 : 1 - ARTWORK_SPEED;
@@ -45,23 +50,14 @@ export function useParallax(travel: number): Parallax {
       offset.set(event.contentOffset.y);
     }),
     artworkStyle: useAnimatedStyle<ViewStyle>(() => ({
+      opacity: 1 - shareOf(offset.get(), travel - FADE_DISTANCE, travel),
       transform: [{translateY: offset.get() * lag}],
     })),
     headerStyle: useAnimatedStyle<ViewStyle>(() => ({
-      opacity: interpolate(
-        offset.get(),
-        [travel - FADE_DISTANCE, travel],
-        [0, 1],
-        Extrapolation.CLAMP,
-      ),
+      opacity: offset.get() > travel ? 1 : 0,
     })),
     titleStyle: useAnimatedStyle<ViewStyle>(() => ({
-      opacity: interpolate(
-        offset.get(),
-        [travel, travel + FADE_DISTANCE],
-        [0, 1],
-        Extrapolation.CLAMP,
-      ),
+      opacity: shareOf(offset.get(), travel, travel + FADE_DISTANCE),
     })),
   };
 }

@@ -6,6 +6,7 @@ import {IconButton} from '../buttons/IconButton';
 import {CloseIcon} from '../icons/icons';
 import {Text} from '../Text';
 import {SheetPanel} from './SheetPanel';
+import {useIsCovered} from './useIsCovered';
 import {useSheetPresence} from './useSheetPresence';
 
 export interface SheetProps {
@@ -24,6 +25,7 @@ export interface SheetProps {
  */
 export function Sheet({onClosed, ...props}: SheetProps): ReactElement | null {
   const isPresent = useSheetPresence(props.open, onClosed);
+  const isCovered = useIsCovered(isPresent);
 
   if (!isPresent) {
     return null;
@@ -34,6 +36,7 @@ export function Sheet({onClosed, ...props}: SheetProps): ReactElement | null {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={props.title}
+      aria-hidden={isCovered}
       onRequestClose={props.onClose}>
       <GestureHandlerRootView>
         <KeyboardAvoidingView behavior="padding" className="flex-1">

@@ -52,7 +52,8 @@ export function SheetPanel({
 
   return (
     <View
-      className="w-full max-w-app flex-1 self-center overflow-hidden"
+      // A browser would scroll merely hidden overflow to the focus while the panel slides in.
+      className="w-full max-w-app flex-1 self-center web:*:!overflow-clip"
       onLayout={event =>
         setRoom(event.nativeEvent.layout.height - top - TOP_GAP)
       }>
