@@ -2,6 +2,7 @@
 // so that it can be checked with Node alone.
 const {execFile} = require('node:child_process');
 const {mkdir, stat} = require('node:fs/promises');
+const {availableParallelism} = require('node:os');
 const {promisify} = require('node:util');
 
 const run = promisify(execFile);
@@ -23,6 +24,8 @@ async function bundle(platform) {
     '--dev=false',
     // Hermes does better than a minifier, and takes less time.
     '--minify=false',
+    // Metro would leave one core idle, which is half of a small CI runner.
+    `--max-workers=${availableParallelism()}`,
     `--bundle-output=${OUTPUT}/${platform}.bundle`,
     `--sourcemap-output=${OUTPUT}/${platform}.bundle.map`,
     `--assets-dest=${OUTPUT}/${platform}-assets`,

@@ -11,8 +11,6 @@ import {PhoneTimePicker} from './PhoneTimePicker';
 export interface BuildSettings {
   /** The server's origin. */
   apiUrl: string;
-  /** The host whose https links open the app. */
-  linkHost: string;
   /** False in an Android build with no Maps key, where mounting a map crashes. */
   hasMap: boolean;
 }

@@ -119,7 +119,7 @@ test.each([
 ])('a build offers a map only if it has one (%s)', async (hasMap, view) => {
   const serverUrl = 'https://turnout.test';
   const {map} = createPhoneDevice({
-    settings: {apiUrl: serverUrl, linkHost: 'turnout.test', hasMap},
+    settings: {apiUrl: serverUrl, hasMap},
     pushBackend: {
       serverUrl,
       watchSession: jest.fn(),
