@@ -11,14 +11,8 @@ export interface ServerConnection {
   pushBackend: PushBackend;
 }
 
-/** The services that come from our server, for an entry point to hand in. */
-export function connectToServer(serverUrl: string): ServerConnection {
-  const clock = createServerClock();
-  const api = createHttpApi({
-    serverUrl,
-    onResponse: ({headers}) => clock.setBy(headers.date),
-  });
-  const pushBackend: PushBackend = {
+export function createPushBackend(api: Api, serverUrl: string): PushBackend {
+  return {
     serverUrl,
     watchSession(listener) {
       listener(useSession.getState().token);
@@ -29,5 +23,14 @@ export function connectToServer(serverUrl: string): ServerConnection {
     listNotifications: async () =>
       (await callAsUser(api, 'listNotifications', {query: {}})).items,
   };
-  return {api, clock, pushBackend};
+}
+
+/** The services that come from our server, for an entry point to hand in. */
+export function connectToServer(serverUrl: string): ServerConnection {
+  const clock = createServerClock();
+  const api = createHttpApi({
+    serverUrl,
+    onResponse: ({headers}) => clock.setBy(headers.date),
+  });
+  return {api, clock, pushBackend: createPushBackend(api, serverUrl)};
 }

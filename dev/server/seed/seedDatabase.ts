@@ -1,10 +1,10 @@
 import {sql} from 'kysely';
-import {hashPassword} from '../../../server/src/accounts/passwords';
 import {openDb, openPool, type Db} from '../../../server/src/db/connection';
 import {migrate} from '../../../server/src/db/migrate';
 import {buildWorld} from '../../demo/buildWorld';
-import {demoPassword} from '../../demo/logins';
+import {people} from '../../demo/people';
 import type {World} from '../../demo/World';
+import {insertPeople} from './insertPeople';
 import {insertRows} from './insertRows';
 import {topUp} from './topUp';
 
@@ -13,7 +13,6 @@ const marker = 'demo_seeded';
 
 /** Each comes after the tables that it refers to. */
 const firstSeedTables = [
-  'clubManagers',
   'follows',
   'events',
   'registrations',
@@ -42,27 +41,20 @@ async function holdsData(db: Db): Promise<boolean> {
   return false;
 }
 
-/** On every start, so that a deleted login comes back as a new account. */
-async function insertPeopleAndPlaces(db: Db, world: World): Promise<void> {
-  // They all share one password, and hashing is slow.
-  const passwordHash = await hashPassword(demoPassword);
-  const users = world.users.map(({password, ...user}) => ({
-    ...user,
-    passwordHash,
-  }));
-  await insertRows(db, 'users', users);
-  await insertRows(db, 'clubs', world.clubs);
-  await insertRows(db, 'venues', world.venues);
-}
-
 async function seed(db: Db, world: World): Promise<void> {
   // Dev servers that start together take turns.
   await sql`select pg_advisory_xact_lock(hashtext(${marker}))`.execute(db);
-  await insertPeopleAndPlaces(db, world);
+  await insertRows(db, 'clubs', world.clubs);
+  await insertRows(db, 'venues', world.venues);
+
   if (await hasTable(db, marker)) {
+    // Whoever was deleted comes back, without their points.
+    await insertPeople(db, people);
     return topUp(db, world);
   }
+
   await db.schema.createTable(marker).execute();
+  await insertPeople(db, world.users);
   await db.deleteFrom('rewards').execute();
   for (const table of firstSeedTables) {
     await insertRows(db, table, world[table]);
