@@ -1,0 +1,50 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import {useEffect, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, Platform} from 'react-native';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
+
+/** A browser asks its own question before a reload or a closed tab. */
+function useUnloadWarning(active: boolean): void {
+  useEffect(() => {
+    if (!active || Platform.OS !== 'web') {
+      return undefined;
+    }
+    const warn = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', warn);
+    return () => window.removeEventListener('beforeunload', warn);
+  }, [active]);
+}
+
+/** While `active`, asks before its screen is left, by whichever way back. */
+export function DraftGuard({active}: {active: boolean}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [exit, setExit] = useState<NavigationAction | null>(null);
+  const [isDiscarded, setDiscarded] = useState(false);
+
+  useUnloadWarning(active);
+  usePreventRemove(active, ({data}) => {
+    Keyboard.dismiss();
+    setExit(data.action);
+  });
+
+  return (
+    <ConfirmSheet
+      destructive
+      open={exit !== null && !isDiscarded}
+      title={t('shared.draft.title')}
+      message={t('shared.draft.message')}
+      confirmLabel={t('shared.draft.discard')}
+      cancelLabel={t('shared.draft.keep')}
+      onConfirm={() => setDiscarded(true)}
+      onClose={() => setExit(null)}
+      // iOS cannot drop a screen from under its open modal.
+      onClosed={() => isDiscarded && exit && navigation.dispatch(exit)}
+    />
+  );
+}
