@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Action} from '../buttons/Action';
@@ -14,8 +14,8 @@ interface StepperProps {
   min: number;
   max: number;
   step?: number;
-  /** Shown in place of the bare number. */
-  valueText?: string;
+  /** Shown in place of the bare number, such as a box to type it in. */
+  children?: ReactNode;
   onChange: (value: number) => void;
   disabled?: boolean;
 }
@@ -26,7 +26,7 @@ export function Stepper({
   min,
   max,
   step = 1,
-  valueText,
+  children,
   onChange,
   disabled = false,
 }: StepperProps): ReactElement {
@@ -43,12 +43,14 @@ export function Stepper({
         disabled={disabled || value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <Text
-        variant="subheading"
-        aria-live="polite"
-        className="min-w-6 text-center">
-        {valueText ?? value}
-      </Text>
+      {children ?? (
+        <Text
+          variant="subheading"
+          aria-live="polite"
+          className="min-w-6 text-center">
+          {value}
+        </Text>
+      )}
       <StepButton
         icon={PlusIcon}
         label={t('common.increase', {label})}

@@ -28,6 +28,7 @@ export {default as OfflineIcon} from 'iconsax-react-native/dist/esm/CloudCross';
 export {default as PeopleIcon} from 'iconsax-react-native/dist/esm/People';
 export {default as PersonIcon} from 'iconsax-react-native/dist/esm/Profile';
 export {default as PinIcon} from 'iconsax-react-native/dist/esm/Location';
+export {default as PlusCircleIcon} from 'iconsax-react-native/dist/esm/AddCircle';
 export {default as SendIcon} from 'iconsax-react-native/dist/esm/Send2';
 export {default as SignOutIcon} from 'iconsax-react-native/dist/esm/Logout';
 export {default as TicketIcon} from 'iconsax-react-native/dist/esm/Ticket';

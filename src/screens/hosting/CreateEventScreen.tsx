@@ -1,6 +1,34 @@
 import type {ReactElement} from 'react';
-import {StackScreen} from '../../components/layout/StackScreen';
+import {useTranslation} from 'react-i18next';
+import {useVenue} from '../../hooks/hosting/venues';
+import type {ScreenProps} from '../../navigation/routes';
+import {problemText} from '../../utils/problemText';
+import {PendingScreen} from '../shared/PendingScreen';
+import {BlankEventForm} from './form/BlankEventForm';
+import {RefusedScreen} from './RefusedScreen';
 
-export function CreateEventScreen(): ReactElement {
-  return <StackScreen title="CreateEvent">{null}</StackScreen>;
+export function CreateEventScreen({
+  route,
+}: ScreenProps<'CreateEvent'>): ReactElement {
+  const {t} = useTranslation();
+  const read = useVenue(route.params.venueId);
+  const venue = read.data;
+  if (!venue) {
+    return <PendingScreen title={t('hosting.form.new')} read={read} />;
+  }
+  const title = t('hosting.form.newAt', {venue: venue.name});
+
+  return venue.allowsUserEvents ? (
+    <BlankEventForm
+      key={venue.id}
+      title={title}
+      venues={[venue]}
+      hints={route.params}
+    />
+  ) : (
+    <RefusedScreen
+      title={title}
+      reason={problemText({code: 'venue_restricted'})}
+    />
+  );
 }

@@ -1,6 +1,48 @@
+import {toLocalDay, type LocalDay, type VenueDetail} from '@turnout/contract';
 import type {ReactElement} from 'react';
-import {StackScreen} from '../../components/layout/StackScreen';
+import {useTranslation} from 'react-i18next';
+import {ScreenFrame} from '../../components/layout/ScreenFrame';
+import {useVenue} from '../../hooks/hosting/venues';
+import {useNow} from '../../hooks/useNow';
+import type {ScreenProps} from '../../navigation/routes';
+import {PendingScreen} from '../shared/PendingScreen';
+import {VenueCalendar} from './calendar/VenueCalendar';
+import {CreateEventButton} from './CreateEventButton';
+import {dayFromHint} from './layout/days';
+import {VenueHeader} from './VenueHeader';
 
-export function VenueScreen(): ReactElement {
-  return <StackScreen title="Venue">{null}</StackScreen>;
+export function VenueScreen(props: ScreenProps<'Venue'>): ReactElement {
+  const {t} = useTranslation();
+  const venue = useVenue(props.route.params.venueId);
+
+  return venue.data ? (
+    <VenuePage venue={venue.data} {...props} />
+  ) : (
+    <PendingScreen title={t('venue.title')} read={venue} />
+  );
+}
+
+function VenuePage({
+  venue,
+  route,
+  navigation,
+}: ScreenProps<'Venue'> & {venue: VenueDetail}): ReactElement {
+  const today = toLocalDay(useNow(), venue.timeZone);
+  const day = dayFromHint(route.params.day, today);
+  const showDay = (shown: LocalDay): void => navigation.setParams({day: shown});
+
+  return (
+    <ScreenFrame
+      footer={
+        venue.allowsUserEvents && <CreateEventButton venue={venue} day={day} />
+      }>
+      <VenueHeader venue={venue} />
+      <VenueCalendar
+        venue={venue}
+        day={day}
+        today={today}
+        onShowDay={showDay}
+      />
+    </ScreenFrame>
+  );
 }

@@ -1,0 +1,48 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Notice} from '../../../components/feedback/Notice';
+import {Text} from '../../../components/Text';
+import {problemText} from '../../../utils/problemText';
+import {WriteButton} from '../../shared/WriteButton';
+import type {FormPartProps} from './useEventForm';
+
+interface FormFooterProps extends FormPartProps {
+  label: string;
+  note: ReactNode;
+}
+
+export function FormFooter({
+  state,
+  label,
+  note,
+}: FormFooterProps): ReactElement {
+  const {t} = useTranslation();
+  const {refusal} = state;
+  const {errors, isSubmitted} = state.form.formState;
+
+  const status = (): ReactNode => {
+    if (refusal && !refusal.fields) {
+      return <Notice tone="error" message={problemText(refusal)} />;
+    }
+    // The field at fault may have scrolled out of sight.
+    if (isSubmitted && (refusal || Object.keys(errors).length > 0)) {
+      return (
+        <Text variant="caption" tone="danger" className="text-center">
+          {t('hosting.form.notSaved')}
+        </Text>
+      );
+    }
+    return note;
+  };
+
+  return (
+    <>
+      {status()}
+      <WriteButton
+        label={refusal?.code === 'timed_out' ? t('common.retry') : label}
+        loading={state.isSaving}
+        onPress={state.submit}
+      />
+    </>
+  );
+}
