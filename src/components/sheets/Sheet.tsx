@@ -16,6 +16,8 @@ export interface SheetProps {
   onClose: () => void;
   /** It has left the screen. */
   onClosed?: () => void;
+  /** For content that takes vertical drags itself, such as a phone's time wheels. */
+  dragsByHandle?: boolean;
   children?: ReactNode;
 }
 
@@ -40,7 +42,7 @@ export function Sheet({onClosed, ...props}: SheetProps): ReactElement | null {
       onRequestClose={props.onClose}>
       <GestureHandlerRootView>
         <KeyboardAvoidingView behavior="padding" className="flex-1">
-          <SheetPanel open={props.open} onClose={props.onClose}>
+          <SheetPanel {...props}>
             <HeldContent {...props} />
           </SheetPanel>
         </KeyboardAvoidingView>

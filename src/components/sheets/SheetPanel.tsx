@@ -20,6 +20,7 @@ const TOP_GAP = 48;
 interface SheetPanelProps {
   open: boolean;
   onClose: () => void;
+  dragsByHandle?: boolean;
   children: ReactNode;
 }
 
@@ -27,6 +28,7 @@ interface SheetPanelProps {
 export function SheetPanel({
   open,
   onClose,
+  dragsByHandle = false,
   children,
 }: SheetPanelProps): ReactElement {
   const {top, bottom} = useSafeAreaInsets();
@@ -61,6 +63,7 @@ export function SheetPanel({
         ref={sheet}
         {...sheetChrome}
         enablePanDownToClose
+        enableContentPanningGesture={!dragsByHandle}
         maxDynamicContentSize={room}
         backdropComponent={Scrim}
         onClose={handleDismissal}>
