@@ -1,3 +1,4 @@
+import {secondsInDay} from 'date-fns/constants';
 import type {FastifyBaseLogger} from 'fastify';
 import {CompiledQuery} from 'kysely';
 import type {Pool} from 'pg';
@@ -13,9 +14,18 @@ export interface Jobs {
 }
 export type JobName = keyof Jobs;
 
+const jobNames: JobName[] = ['mail', 'clubNews'];
+
 // A killed worker's jobs come back when they expire, so expiry is short.
-// Retries every 30 seconds outlast an outage of a day.
-const policy = {expireInSeconds: 60, retryDelay: 30, retryLimit: 2880};
+export const jobExpirySeconds = 60;
+// The wait between tries doubles from 2 seconds to a minute, and they go on for
+// three days: a short outage costs seconds, and a weekend's is outlasted.
+const longestRetrySeconds = 60;
+const policy = {
+  expireInSeconds: jobExpirySeconds,
+  retryDelay: 1,
+  retryLimit: (3 * secondsInDay) / longestRetrySeconds,
+};
 const batchSize = 20;
 
 export class JobQueue {
@@ -23,7 +33,7 @@ export class JobQueue {
   private readonly workerIds = new Map<JobName, string>();
 
   constructor(
-    pool: Pool,
+    private readonly pool: Pool,
     private readonly log: FastifyBaseLogger,
   ) {
     this.boss = new PgBoss({
@@ -33,8 +43,19 @@ export class JobQueue {
     }).on('error', err => log.error({err}, 'job queue failed'));
   }
 
+  /** Servers take turns: two that create a queue at once can deadlock. */
   async start(): Promise<void> {
-    await this.boss.start();
+    const turn = await this.pool.connect();
+    try {
+      await turn.query(`select pg_advisory_lock(hashtext('job queue'))`);
+      await this.boss.start();
+      for (const name of jobNames) {
+        await this.boss.createQueue(name, {name, ...policy});
+      }
+    } finally {
+      // Closing the connection frees its lock.
+      turn.release(true);
+    }
   }
 
   async work<Name extends JobName>(
@@ -44,11 +65,9 @@ export class JobQueue {
     const attempt = ({id, data}: PgBoss.Job<Jobs[Name]>): Promise<void> =>
       run(data).catch((err: unknown) => {
         this.log.warn({err, job: name}, 'job failed and will be retried');
-        // The error is not stored with the job: it may quote an address.
-        return this.boss.fail(name, id);
+        return this.retryLater(name, id);
       });
 
-    await this.boss.createQueue(name, {name, ...policy});
     const workerId = await this.boss.work<Jobs[Name]>(
       name,
       {batchSize},
@@ -77,6 +96,17 @@ export class JobQueue {
 
   stop(): Promise<void> {
     return this.boss.stop({timeout: 5000});
+  }
+
+  private async retryLater(name: JobName, id: string): Promise<void> {
+    // pg-boss 10's own backoff has no ceiling, and would soon wait for hours.
+    await this.pool.query(
+      `update pgboss.job set retry_delay = least(retry_delay * 2, $3)
+       where name = $1 and id = $2`,
+      [name, id, longestRetrySeconds],
+    );
+    // The error is not stored with the job: it may quote an address.
+    await this.boss.fail(name, id);
   }
 
   private wake(name: JobName): void {
