@@ -5,14 +5,21 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import {defineConfig, globalIgnores} from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const app = ['App.tsx', 'index.js', 'index.web.js', 'src', 'translations'];
+const appShell = ['App.tsx', 'index.js', 'index.web.js', 'translations'];
+const app = [...appShell, 'src'];
 const tooling = ['dev', 'test', 'e2e', 'bench'];
 const inApp = (...folders) => folders.map(folder => `src/${folder}`);
 
 // A request goes one way: screen → hook → API interface → route → use case.
 const forbiddenImports = [
   {target: 'contract', from: [...app, 'server', ...tooling]},
-  {target: 'server', from: [...app, ...tooling]},
+  {target: 'server', from: [...appShell, ...tooling]},
+  // Mail and web pages are drawn in the app's colours.
+  {
+    target: 'server',
+    from: 'src',
+    except: ['theme/palette.ts', 'theme/artColors.ts'],
+  },
   {target: app, from: ['server', ...tooling]},
   {target: inApp('hooks'), from: inApp('screens', 'navigation')},
   {

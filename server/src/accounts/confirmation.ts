@@ -47,3 +47,13 @@ export async function confirmAddress(
     .executeTakeFirst();
   return numUpdatedRows > 0;
 }
+
+export async function revokeConfirmationToken(
+  {db}: Context,
+  token: string,
+): Promise<void> {
+  await db
+    .deleteFrom('emailConfirmations')
+    .where('tokenHash', '=', digest(token))
+    .execute();
+}

@@ -93,3 +93,15 @@ export async function resetPassword(
   });
   return session ?? refuse('reset_code_invalid');
 }
+
+export async function revokeResetCode(
+  {db}: Context,
+  userId: string,
+  code: string,
+): Promise<void> {
+  const codeHash = hashCode(userId, code);
+  await db
+    .deleteFrom('resetCodes')
+    .where(eb => eb.and({userId, codeHash}))
+    .execute();
+}
