@@ -17,8 +17,9 @@ import {
 } from '../context';
 import {JsonText} from '../db/preparedJson';
 import {spend} from './attempts';
+import {describeApi} from './openApi';
 import type {Routes} from './Route';
-import {writeOnce, type Retryable} from './writeOnce';
+import {isRetryable, writeOnce, type Retryable} from './writeOnce';
 
 /** `Routes` has matched each use case to its endpoint; here all look alike. */
 interface Steps {
@@ -35,7 +36,7 @@ function retryableOf(
   request: FastifyRequest,
 ): Retryable | null {
   const key = request.headers['idempotency-key'];
-  return key && !endpoints[name].path.startsWith('/auth/')
+  return key && isRetryable(endpoints[name])
     ? {key: String(key), request: [name, request.params, request.body]}
     : null;
 }
@@ -96,4 +97,7 @@ export function serveApi(
       },
     });
   }
+
+  const description = describeApi();
+  app.get(`${apiPrefix}/openapi.json`, async () => description);
 }

@@ -1,4 +1,4 @@
-import {refuse} from '@turnout/contract';
+import {refuse, type Endpoint} from '@turnout/contract';
 import {addHours} from 'date-fns/addHours';
 import {sql} from 'kysely';
 import {inTransaction, type UserContext} from '../context';
@@ -8,6 +8,11 @@ export interface Retryable {
   /** The client's Idempotency-Key. */
   key: string;
   request: unknown;
+}
+
+export function isRetryable(endpoint: Endpoint): boolean {
+  const isSignedInWrite = !endpoint.public && endpoint.method !== 'GET';
+  return isSignedInWrite && !endpoint.path.startsWith('/auth/');
 }
 
 /**
