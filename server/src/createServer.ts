@@ -8,7 +8,10 @@ import {Attempts} from './http/attempts';
 import {createHttpServer} from './http/createHttpServer';
 import {serveApi} from './http/serveApi';
 import {serveWebApp} from './http/serveWebApp';
+import {Mailer} from './mail/Mailer';
 import {openSockets} from './notifications/sockets';
+import {assetSources} from './pages/assetSources';
+import {servePages} from './pages/servePages';
 import {routes} from './routes';
 import type {Settings} from './settings';
 import {startDueWork} from './work/dueWork';
@@ -19,6 +22,8 @@ export interface ServerServices {
   clock: Clock;
   /** The folder of the built browser app, if this server is to serve it. */
   webRoot?: string;
+  /** The folders of the pages' pictures, fonts and styles. */
+  pageAssets?: string[];
 }
 
 export interface Server {
@@ -28,14 +33,21 @@ export interface Server {
   runDueWork(): Promise<void>;
 }
 
+function blameDatabase(cause: NodeJS.ErrnoException): never {
+  // A refusal by both of localhost's addresses has a code but no message.
+  const reason = cause.message || cause.code;
+  throw new Error(`The database at DATABASE_URL failed: ${reason}`, {cause});
+}
+
 export async function createServer({
   settings,
   clock,
   webRoot,
+  pageAssets = assetSources,
 }: ServerServices): Promise<Server> {
   const pool = openPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
   const db = openDb(pool);
-  await migrate(db);
+  await migrate(db).catch(blameDatabase);
 
   // Attempts are counted from inside transactions. On the same pool, a burst of
   // those would hold every connection while waiting for one more.
@@ -43,6 +55,7 @@ export async function createServer({
   const app = createHttpServer(settings, clock);
   const sockets = openSockets(app, db, sidePool);
   const jobs = new JobQueue(sidePool, app.log);
+  const mailer = new Mailer(settings);
   const resources: Resources = {
     settings,
     clock,
@@ -58,6 +71,7 @@ export async function createServer({
   await jobs.work('clubNews', job =>
     tellFollowers(openContext(resources), job),
   );
+  await jobs.work('mail', job => mailer.deliver(openContext(resources), job));
   const dueWork = startDueWork(resources);
 
   serveApi(app, resources, routes);
@@ -65,6 +79,7 @@ export async function createServer({
     await pool.query('select 1');
     return {status: 'ok'};
   });
+  await servePages(app, resources, pageAssets);
   if (webRoot) {
     await serveWebApp(app, webRoot);
   }
@@ -73,6 +88,7 @@ export async function createServer({
   app.addHook('preClose', sockets.close);
   app.addHook('onClose', async () => {
     await Promise.all([dueWork.stop(), jobs.stop()]);
+    mailer.close();
     await Promise.all([db.destroy(), sidePool.end()]);
   });
   return {app, resources, runDueWork: dueWork.run};

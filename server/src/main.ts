@@ -9,6 +9,7 @@ async function serve(): Promise<void> {
     settings,
     clock: {now: () => new Date()},
     webRoot: path.join(__dirname, '../web'),
+    pageAssets: [path.join(__dirname, 'assets')],
   });
   closeWithGrace({delay: 15_000, logger: app.log}, async ({err}) => {
     if (err) {
@@ -19,7 +20,7 @@ async function serve(): Promise<void> {
   await app.listen({host: settings.HOST, port: settings.PORT});
 }
 
-serve().catch((error: NodeJS.ErrnoException) => {
-  console.error(`Turnout cannot start. ${error.message || error.code}`);
+serve().catch((error: Error) => {
+  console.error(`Turnout cannot start. ${error.message}`);
   process.exit(1);
 });

@@ -39,11 +39,12 @@ export function toApiError(error: FastifyError): ApiError {
     : new ApiError({code: problemOf(error)});
 }
 
-export function sendError(
+/** Logs the error if it is ours, and sets the reply's status and headers. */
+export function prepareRefusal(
   thrown: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
-): void {
+): ApiError {
   const error = toApiError(thrown);
   if (error.status >= 500) {
     request.log.error({err: thrown}, 'request failed');
@@ -51,5 +52,14 @@ export function sendError(
   if (error.details?.retryAfterSeconds) {
     reply.header('retry-after', error.details.retryAfterSeconds);
   }
-  reply.code(error.status).send(error.toJSON());
+  reply.code(error.status);
+  return error;
+}
+
+export function sendError(
+  thrown: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  reply.send(prepareRefusal(thrown, request, reply).toJSON());
 }
