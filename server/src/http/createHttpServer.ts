@@ -6,6 +6,8 @@ import {sendError} from './errors';
 import {describeError, logResponse} from './logging';
 import {addSecurityHeaders} from './securityHeaders';
 
+const drainMs = 8000;
+
 /** Many clients label a request as JSON even when it has no body. */
 function acceptEmptyJson(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -15,6 +17,14 @@ function acceptEmptyJson(app: FastifyInstance): void {
     (request, body, done) =>
       body ? parseJson(request, body, done) : done(null),
   );
+}
+
+/** On closing, Node drops only the connections that are idle at that moment. */
+function drainOnClose(app: FastifyInstance): void {
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+    setTimeout(() => app.server.closeAllConnections(), drainMs).unref();
+  });
 }
 
 export function createHttpServer(
@@ -27,8 +37,12 @@ export function createHttpServer(
     logger: {level: settings.LOG_LEVEL, serializers: {err: describeError}},
     logController: new LogController({disableRequestLogging: true}),
     frameworkErrors: sendError,
+    requestTimeout: 30_000,
+    // The database closes last, so a request that arrives meanwhile is served.
+    return503OnClosing: false,
   });
   acceptEmptyJson(app);
+  drainOnClose(app);
   addSecurityHeaders(app, settings);
   app.setErrorHandler(sendError);
   app.addHook('onResponse', logResponse);
