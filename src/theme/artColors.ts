@@ -1,3 +1,4 @@
+import type {VenueType} from '@turnout/contract';
 import {brand} from './palette';
 
 // Colours that only artwork uses. They are the same in both themes.
@@ -8,6 +9,13 @@ export const gradients = {
   daylight: {from: '#D9F2FF', to: brand.sky},
   lavender: {from: '#DEDEFC', to: '#9090F2'},
   dusk: {from: '#1B1D21', to: '#3F3F85'},
+};
+
+export const venueGrounds: Record<VenueType, {from: string; to: string}> = {
+  street_pitch: gradients.meadow,
+  club_ground: gradients.sunset,
+  park: gradients.daylight,
+  hall: gradients.lavender,
 };
 
 export const metals = {

@@ -5,23 +5,23 @@ import ClubGround from '../../assets/venues/club-ground.svg';
 import Hall from '../../assets/venues/hall.svg';
 import Park from '../../assets/venues/park.svg';
 import StreetPitch from '../../assets/venues/street-pitch.svg';
-import {gradients} from '../../theme/artColors';
+import {venueGrounds} from '../../theme/artColors';
 import {Gradient} from './Gradient';
 
-const scenes = {
-  street_pitch: {Picture: StreetPitch, ground: gradients.meadow},
-  club_ground: {Picture: ClubGround, ground: gradients.sunset},
-  park: {Picture: Park, ground: gradients.daylight},
-  hall: {Picture: Hall, ground: gradients.lavender},
+const pictures = {
+  street_pitch: StreetPitch,
+  club_ground: ClubGround,
+  park: Park,
+  hall: Hall,
 };
 
 /** Fills its parent, cropping the scene as needed. */
 export function VenueArtwork({type}: {type: VenueType}): ReactElement {
-  const {Picture, ground} = scenes[type];
+  const Picture = pictures[type];
 
   return (
     <View aria-hidden className="absolute inset-0 overflow-hidden">
-      <Gradient {...ground} />
+      <Gradient {...venueGrounds[type]} />
       <View className="flex-1">
         <Picture
           width="100%"
