@@ -17,6 +17,7 @@ module.exports = function phoneProject(platform, tests) {
     haste: {defaultPlatform: platform, platforms: [platform, 'native']},
     roots: ['<rootDir>/test'],
     testMatch: tests.map(folder => `<rootDir>/${folder}/**/*.test.{ts,tsx}`),
+    clearMocks: true,
     resolver: 'react-native-reanimated/jest/resolver',
     moduleNameMapper: {
       '\\.svg$': '<rootDir>/test/support/phone/Picture.ts',

@@ -1,3 +1,4 @@
+import {configure} from '@testing-library/react-native';
 import {NativeModules} from 'react-native';
 import {setUpTests} from 'react-native-reanimated';
 import '../../../global.css';
@@ -14,5 +15,5 @@ jest.mock(
 
 Object.assign(NativeModules, nativeModules);
 setUpTests();
-
-afterEach(() => jest.clearAllMocks());
+// React Native loads its components on first use, which can be slow.
+configure({asyncUtilTimeout: 20_000});
