@@ -14,6 +14,8 @@ const variants = {
   smallLabel: 'font-semibold text-xs',
   caption: 'font-regular text-xs',
   tag: 'font-semibold text-2xs',
+  /** Only where nothing larger fits: the columns of a week. */
+  tiny: 'font-semibold text-[10px] leading-[13px] tracking-[-0.3px]',
 };
 
 const tones = {

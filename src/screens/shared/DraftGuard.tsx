@@ -3,22 +3,11 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import {useEffect, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, Platform} from 'react-native';
+import {Keyboard} from 'react-native';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
-
-/** A browser asks its own question before a reload or a closed tab. */
-function useUnloadWarning(active: boolean): void {
-  useEffect(() => {
-    if (!active || Platform.OS !== 'web') {
-      return undefined;
-    }
-    const warn = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', warn);
-    return () => window.removeEventListener('beforeunload', warn);
-  }, [active]);
-}
+import {useBrowserEvent} from '../../hooks/useBrowserEvent';
 
 /** While `active`, asks before its screen is left, by whichever way back. */
 export function DraftGuard({active}: {active: boolean}): ReactElement {
@@ -27,7 +16,8 @@ export function DraftGuard({active}: {active: boolean}): ReactElement {
   const [exit, setExit] = useState<NavigationAction | null>(null);
   const [isDiscarded, setDiscarded] = useState(false);
 
-  useUnloadWarning(active);
+  // A browser asks its own question before a reload or a closed tab.
+  useBrowserEvent('beforeunload', active, event => event.preventDefault());
   usePreventRemove(active, ({data}) => {
     Keyboard.dismiss();
     setExit(data.action);

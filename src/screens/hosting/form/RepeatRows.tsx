@@ -35,7 +35,7 @@ export function RepeatRows({state}: FormPartProps): ReactElement {
       />
       {weeks !== null && (
         <View className="my-1.5 gap-1.5 rounded-field bg-page px-3 pb-3 pt-1">
-          <View className="-mr-2 flex-row items-center justify-between">
+          <View className="flex-row items-center justify-between">
             <Text variant="label">{t('hosting.repeat.weeks')}</Text>
             <Stepper
               label={t('hosting.repeat.weeks')}

@@ -31,7 +31,6 @@ export function SpotsRow({state}: FormPartProps): ReactElement {
         subtitle={t(
           field.value ? 'hosting.spots.hint' : 'hosting.spots.noLimit',
         )}
-        className="-mr-2"
         trailing={
           <Stepper
             label={label}

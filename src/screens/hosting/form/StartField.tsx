@@ -69,7 +69,7 @@ export function StartField({state, disabled}: FormPartProps): ReactElement {
             size="small"
             variant="soft"
             label={wayOut.label}
-            className="mt-0.5"
+            className="my-1"
             onPress={() => startAt(wayOut.start)}
           />
         )}

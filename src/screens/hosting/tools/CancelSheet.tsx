@@ -3,10 +3,8 @@ import {cancellationSchema, limits} from '@turnout/contract';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {useCancelEvent} from '../../../hooks/hosting/writes';
-import {useIsOffline} from '../../../store/connection';
-import {problemText} from '../../../utils/problemText';
+import {ConfirmWriteSheet} from '../../shared/ConfirmWriteSheet';
 import {FormTextField} from '../../shared/FormTextField';
 import {ScopeChoice} from '../ScopeChoice';
 import type {EventSheetProps} from './EventSheetProps';
@@ -19,15 +17,13 @@ export function CancelSheet({event, ...sheet}: EventSheetProps): ReactElement {
   const count = scope === 'following' ? event.laterDates + 1 : 1;
 
   return (
-    <ConfirmSheet
+    <ConfirmWriteSheet
       destructive
       title={t('hosting.cancel.title')}
       message={t('hosting.cancel.message')}
       confirmLabel={t('hosting.cancel.confirm', {count})}
       cancelLabel={t('hosting.cancel.keep')}
-      loading={cancel.isPending}
-      disabled={useIsOffline()}
-      error={cancel.error ? problemText(cancel.error) : undefined}
+      write={cancel}
       onConfirm={form.handleSubmit(body => cancel.mutate(body))}
       {...sheet}>
       <ScopeChoice
@@ -43,6 +39,6 @@ export function CancelSheet({event, ...sheet}: EventSheetProps): ReactElement {
         limit={limits.cancelReason.max}
         className="-mb-3"
       />
-    </ConfirmSheet>
+    </ConfirmWriteSheet>
   );
 }

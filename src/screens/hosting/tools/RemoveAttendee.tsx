@@ -4,10 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {InfoRow} from '../../../components/content/InfoRow';
 import {showToast} from '../../../components/feedback/showToast';
 import {CancelIcon} from '../../../components/icons/icons';
-import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {useRemoveAttendee} from '../../../hooks/hosting/writes';
 import {useIsOffline} from '../../../store/connection';
-import {problemText} from '../../../utils/problemText';
+import {ConfirmWriteSheet} from '../../shared/ConfirmWriteSheet';
 
 interface RemoveAttendeeProps {
   eventId: string;
@@ -44,15 +43,13 @@ export function RemoveAttendee({
         disabled={isOffline}
         onPress={() => setAsking(true)}
       />
-      <ConfirmSheet
+      <ConfirmWriteSheet
         destructive
         open={isAsking}
         title={t('hosting.remove.title', {name})}
         message={t('hosting.remove.message')}
         confirmLabel={t('hosting.remove.confirm')}
-        loading={remove.isPending}
-        disabled={isOffline}
-        error={remove.error ? problemText(remove.error) : undefined}
+        write={remove}
         onConfirm={() => remove.mutate(person.id, {onSuccess: close})}
         onClose={close}
         onClosed={finish}

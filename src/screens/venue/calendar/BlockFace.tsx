@@ -9,6 +9,8 @@ import {Hatching} from './Hatching';
 
 const TWO_LINES = 43;
 const THREE_LINES = 84;
+const TILE_ROOM = 30;
+const WORD_LINE = 13;
 
 interface FaceProps {
   title: string;
@@ -64,28 +66,34 @@ export function WideFace({
   );
 }
 
-/** A block in a week's grid. */
+/** A block in a week's grid, with a word of its title on each line that fits. */
 export function NarrowFace({
   title,
   look,
   height,
   hatched = false,
 }: FaceProps): ReactElement {
-  const hasTitle = height >= TWO_LINES;
+  const lineHeight = WORD_LINE * useWindowDimensions().fontScale;
+  const lines = Math.max(0, Math.floor((height - TILE_ROOM) / lineHeight));
+  const words = title
+    .replace(/(\S{4}-)/g, '$1 ')
+    .split(/\s+/)
+    .slice(0, lines);
 
   return (
     <View
-      className={`flex-1 items-center overflow-hidden rounded-lg ${hasTitle ? 'pt-1' : 'justify-center'} ${fills[look.softFill].className}`}>
+      className={`flex-1 items-center overflow-hidden rounded-lg ${lines > 0 ? 'pt-1' : 'justify-center'} ${fills[look.softFill].className}`}>
       {hatched && <Hatching />}
       <IconTile icon={look.icon} fill={look.fill} size={20} />
-      {hasTitle && !hatched && (
+      {words.map((word, line) => (
         <Text
-          variant="tag"
+          key={line}
+          variant="tiny"
           numberOfLines={1}
-          className="max-w-full px-0.5 pt-px">
-          {title}
+          className="top-0.5 max-w-full">
+          {word}
         </Text>
-      )}
+      ))}
     </View>
   );
 }

@@ -20,11 +20,11 @@ interface DayColumnProps {
 export function DayColumn({
   grid,
   column,
-  venue: {id, timeZone},
+  venue,
   view,
   scale,
 }: DayColumnProps): ReactElement {
-  const hostAt = useHostAt(id);
+  const hostAt = useHostAt(venue.id);
   const isNarrow = view === 'week';
   const suggested = isNarrow ? undefined : suggestedSlot(grid);
   const frameOf = ({top, length}: Extent): Frame => ({
@@ -38,7 +38,7 @@ export function DayColumn({
         <FreeSlotButton
           key={slot.top}
           slot={slot}
-          timeZone={timeZone}
+          timeZone={venue.timeZone}
           frame={frameOf(slot)}
           isSuggested={slot === suggested}
           onPress={() => hostAt(slot)}
@@ -48,7 +48,7 @@ export function DayColumn({
         <EntryBlock
           key={block.entry.start}
           entry={block.entry}
-          timeZone={timeZone}
+          venue={venue}
           frame={frameOf(block)}
           isNarrow={isNarrow}
         />

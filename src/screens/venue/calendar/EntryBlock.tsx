@@ -1,5 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
-import type {CalendarEntry} from '@turnout/contract';
+import type {CalendarEntry, Venue} from '@turnout/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -9,6 +8,7 @@ import {categoryLooks} from '../../../components/icons/looks';
 import {joinFacts} from '../../../utils/format';
 import {formatHours} from '../../../utils/formatTime';
 import {goingText} from '../../../utils/seatText';
+import {useOpenEvent} from '../../event/useOpenEvent';
 import {NarrowFace, WideFace} from './BlockFace';
 import type {Frame} from './metrics';
 
@@ -16,22 +16,22 @@ const bookedLook = {icon: LockIcon, fill: 'card', softFill: 'page'} as const;
 
 interface EntryBlockProps {
   entry: CalendarEntry;
-  timeZone: string;
+  venue: Venue;
   frame: Frame;
   isNarrow: boolean;
 }
 
 export function EntryBlock({
   entry,
-  timeZone,
+  venue,
   frame,
   isNarrow,
 }: EntryBlockProps): ReactElement {
   const {t} = useTranslation();
-  const {navigate} = useNavigation();
+  const openEvent = useOpenEvent();
   const Face = isNarrow ? NarrowFace : WideFace;
   const title = entry.booked ? t('venue.booked') : entry.title;
-  const hours = formatHours(entry, timeZone);
+  const hours = formatHours(entry, venue.timeZone);
   const face = {title, height: frame.height};
   const block = {
     'aria-label': `${title}, ${hours}`,
@@ -51,7 +51,7 @@ export function EntryBlock({
     ? t('venue.seats', {going, capacity})
     : goingText(entry);
   return (
-    <Tappable {...block} onPress={() => navigate('Event', {eventId: entry.id})}>
+    <Tappable {...block} onPress={() => openEvent({...entry, venue})}>
       <Face
         {...face}
         look={categoryLooks[entry.category]}

@@ -54,8 +54,6 @@ export function Pager({
             {renderPage(offset)}
           </Page>
         ))}
-        {/* A mouse that lets go over a button would otherwise click it. */}
-        {isSwiping && <View className="absolute inset-0" />}
       </View>
     </GestureDetector>
   );

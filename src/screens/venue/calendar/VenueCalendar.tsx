@@ -34,7 +34,7 @@ export function VenueCalendar({
   };
 
   return (
-    <View className="flex-1 gap-2 py-2">
+    <View className="flex-1 gap-2 pb-1 pt-3">
       <CalendarBar
         day={day}
         timeZone={venue.timeZone}
@@ -70,7 +70,7 @@ export function VenueCalendar({
           variant="soft"
           icon={CalendarIcon}
           label={t('format.today')}
-          className="absolute bottom-3.5 right-8"
+          className="absolute bottom-2.5 right-8"
           onPress={() => onShowDay(today)}
         />
       )}

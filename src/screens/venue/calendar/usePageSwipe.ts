@@ -9,6 +9,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
+import {useBrowserEvent} from '../../../hooks/useBrowserEvent';
 
 const SLIDE = {duration: 220, easing: Easing.out(Easing.cubic)};
 /** A flick counts as if it went on for this long. */
@@ -34,7 +35,11 @@ export function usePageSwipe(
   const width = useSharedValue(1);
   const [isSwiping, setSwiping] = useState(false);
 
+  // A mouse that swipes from a button would click it on letting go.
+  useBrowserEvent('click', isSwiping, event => event.stopPropagation());
+
   useLayoutEffect(() => {
+    setSwiping(false);
     position.set(clamp(position.get(), page - ENTRANCE, page + ENTRANCE));
     position.set(withTiming(page, SLIDE));
   }, [page, position]);
