@@ -4,6 +4,7 @@ const HtmlPlugin = require('html-webpack-plugin');
 const CssExtractPlugin = require('mini-css-extract-plugin');
 const TerserPlugin = require('terser-webpack-plugin');
 const {DefinePlugin} = require('webpack');
+const listSources = require('./scripts/listSourcesPlugin');
 
 const fromRoot = (...parts) => path.join(__dirname, ...parts);
 
@@ -93,6 +94,7 @@ module.exports = (_env, {mode = 'production'} = {}) => {
         favicon: 'src/assets/logo.svg',
       }),
       new CssExtractPlugin({filename: 'assets/[name].[contenthash:8].css'}),
+      isRelease && listSources,
       isRelease && new CompressionPlugin({algorithm: 'gzip'}),
       isRelease && new CompressionPlugin({algorithm: 'brotliCompress'}),
     ],
