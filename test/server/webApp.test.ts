@@ -2,11 +2,7 @@ import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {brotliCompressSync, gzipSync} from 'node:zlib';
-import {MovableClock} from '../../dev/MovableClock';
-import {dropDatabase} from '../../dev/server/databases';
-import {createServer} from '../../server/src/createServer';
-import {readSettings} from '../../server/src/settings';
-import {createTestDatabase, testEnvironment} from '../support/testServer';
+import {startTestServer} from '../support/testServer';
 
 const webRoot = mkdtempSync(path.join(tmpdir(), 'turnout-web-'));
 const script = 'assets/main.0a1b2c3d.js';
@@ -21,19 +17,15 @@ beforeAll(async () => {
     writeFileSync(`${file}.gz`, gzipSync(name));
     writeFileSync(`${file}.br`, brotliCompressSync(name));
   }
-  const settings = readSettings({
-    ...testEnvironment(await createTestDatabase(), {
-      smtpUrl: 'smtp://unused.invalid',
-    }),
+  const settings = {
     PUBLIC_URL: 'http://localhost:3000',
     MAP_STYLE_URL: 'http://localhost:8080/style.json?key=secret',
-  });
-  server = await createServer({settings, clock: new MovableClock(), webRoot});
+  };
+  server = await startTestServer(settings, webRoot);
 });
 
 afterAll(async () => {
-  await server.app.close();
-  await dropDatabase(server.resources.settings.DATABASE_URL);
+  await server.close();
   rmSync(webRoot, {recursive: true});
 });
 

@@ -5,7 +5,7 @@ import {
   type LinkPreview,
   type VenueType,
 } from '@turnout/contract';
-import {gradients} from '../../../src/theme/artColors';
+import {venueGrounds} from '../../../src/theme/artColors';
 import type {Context} from '../context';
 import type {Settings} from '../settings';
 import {
@@ -19,13 +19,6 @@ import {
 import {brandLink, type Page} from './layout';
 import {openGraphTags} from './openGraphTags';
 import {assetPath, sceneName} from './paths';
-
-const venueGrounds = {
-  street_pitch: gradients.meadow,
-  club_ground: gradients.sunset,
-  park: gradients.daylight,
-  hall: gradients.lavender,
-};
 
 function hero(type: VenueType): SafeHtml {
   const {from, to} = venueGrounds[type];
