@@ -56,6 +56,8 @@ module.exports = {
       },
       borderRadius: {field: '16px', card: '24px', sheet: '28px'},
       spacing: {gutter: '20px', touch: '44px'},
+      // On phones `border-hairline` would also be a width, on all four sides.
+      borderWidth: {hairline: undefined},
       maxWidth: {app: '450px'},
       screens: {roomy: '360px'},
     },
