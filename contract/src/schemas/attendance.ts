@@ -55,6 +55,9 @@ export const activitySchema = z.object({
   event: listedEventSchema,
   registration: registrationSchema.nullable(),
   hosting: z.boolean(),
+  allowsUserEvents: z
+    .boolean()
+    .describe('Whether its venue is open for hosting.'),
   points: z.array(earningSchema),
 });
 export type Activity = z.infer<typeof activitySchema>;

@@ -97,6 +97,7 @@ const listActivities: Handlers['listActivities'] = (context, {query}) => {
       event: placed(context, event),
       registration: ownRegistration(context, event.id),
       hosting: isOrganizer(context, event),
+      allowsUserEvents: db.venues.get({id: event.venueId}).allowsUserEvents,
       points: ownPoints(context, event.id),
     }));
 

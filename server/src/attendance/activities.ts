@@ -29,6 +29,7 @@ export function listActivities(
       listedEventJson.as('event'),
       registrationJson(userId).as('registration'),
       organizedBy(userId).as('hosting'),
+      'allowsUserEvents',
       earningsJson(userId).as('points'),
     ])
     .where('events.id', 'in', joined.union(hosted));

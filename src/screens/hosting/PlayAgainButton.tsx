@@ -1,12 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
-import {phaseOf, userCategories, type EventDetail} from '@turnout/contract';
+import {
+  phaseOf,
+  userCategories,
+  type EventSummary,
+  type Venue,
+} from '@turnout/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ButtonProps} from '../../components/buttons/Button';
 import {RepeatIcon} from '../../components/icons/icons';
 import {useNow} from '../../hooks/useNow';
 import {WriteButton} from '../shared/WriteButton';
 
-export function canPlayAgain(event: EventDetail, now: Date): boolean {
+type PlayedEvent = EventSummary & {venue: Pick<Venue, 'allowsUserEvents'>};
+
+export function canPlayAgain(event: PlayedEvent, now: Date): boolean {
   return (
     phaseOf(event, now) === 'ended' &&
     event.venue.allowsUserEvents &&
@@ -16,9 +24,8 @@ export function canPlayAgain(event: EventDetail, now: Date): boolean {
 
 export function PlayAgainButton({
   event,
-}: {
-  event: EventDetail;
-}): ReactElement | null {
+  ...look
+}: {event: PlayedEvent} & Omit<ButtonProps, 'label'>): ReactElement | null {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   if (!canPlayAgain(event, useNow())) {
@@ -30,6 +37,7 @@ export function PlayAgainButton({
       icon={RepeatIcon}
       label={t('hosting.playAgain')}
       onPress={() => navigate('PlayAgain', {eventId: event.id})}
+      {...look}
     />
   );
 }
