@@ -5,6 +5,7 @@ import {brand} from './palette';
 
 export const gradients = {
   meadow: {from: '#D2E897', to: '#859D47'},
+  turf: {from: '#D2E897', to: '#A9C85A'},
   sunset: {from: '#FFE3B0', to: '#FF9F5A'},
   daylight: {from: '#D9F2FF', to: brand.sky},
   lavender: {from: '#DEDEFC', to: '#9090F2'},

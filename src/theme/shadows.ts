@@ -4,4 +4,5 @@ import {StyleSheet} from 'react-native';
 export const shadows = StyleSheet.create({
   card: {boxShadow: '0 4px 12px rgba(0, 0, 0, 0.04)'},
   floating: {boxShadow: '0 6px 20px rgba(0, 0, 0, 0.16)'},
+  pin: {boxShadow: '0 2px 4px rgba(0, 0, 0, 0.24)'},
 });
