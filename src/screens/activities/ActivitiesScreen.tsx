@@ -1,6 +1,62 @@
+import {useIsFocused} from '@react-navigation/native';
+import {totalPoints} from '@turnout/contract';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {showToast} from '../../components/feedback/showToast';
+import {useActivities} from '../../hooks/activities';
+import {useAwaitPayout} from '../../hooks/attendance';
+import {useMe} from '../../hooks/useMe';
+import type {TabScreenProps} from '../../navigation/routes';
+import {Cheer} from '../event/parts/Cheer';
 import {TabScreen} from '../shared/TabScreen';
+import {ActivitiesHeader, listNames} from './ActivitiesHeader';
+import {ActivityList, isLive} from './ActivityList';
 
-export function ActivitiesScreen(): ReactElement {
-  return <TabScreen title="Activities" />;
+export function ActivitiesScreen({
+  route,
+  navigation,
+}: TabScreenProps<'Activities'>): ReactElement {
+  const {t} = useTranslation();
+  const isFocused = useIsFocused();
+  const points = totalPoints(useMe());
+  const upcoming = useActivities('upcoming');
+  const past = useActivities('past');
+  const all = [...(upcoming.data ?? []), ...(past.data ?? [])];
+  useAwaitPayout(all.map(({event}) => event));
+
+  const shown =
+    listNames.find(name => name === route.params?.show) ?? 'upcoming';
+  const live = upcoming.data?.filter(isLive);
+  const header = (
+    <ActivitiesHeader
+      live={live ?? []}
+      shown={shown}
+      onShow={show => navigation.setParams({show})}
+    />
+  );
+
+  return (
+    <TabScreen title={t('activities.title')}>
+      {shown === 'invitations' ? (
+        header
+      ) : (
+        <ActivityList
+          when={shown}
+          activities={{upcoming, past}[shown]}
+          header={header}
+        />
+      )}
+      {isFocused && live && (
+        <>
+          <Cheer score={live.length} />
+          <Cheer
+            score={points}
+            onRise={count =>
+              showToast({title: t('activities.earned', {count})})
+            }
+          />
+        </>
+      )}
+    </TabScreen>
+  );
 }

@@ -1,0 +1,42 @@
+import type {Activity} from '@turnout/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Tag} from '../../components/content/Tag';
+import {pointKindLooks} from '../../components/icons/looks';
+import {useNow} from '../../hooks/useNow';
+import {MarkTag} from '../event/parts/MarkTag';
+import {markOf} from '../event/standing';
+import {PlayAgainButton} from '../hosting/PlayAgainButton';
+import {ActivityCard} from './ActivityCard';
+
+export function PastCard({activity}: {activity: Activity}): ReactElement {
+  const {t} = useTranslation();
+  const {event, points, allowsUserEvents} = activity;
+  const mark = markOf(activity, useNow());
+
+  return (
+    <ActivityCard event={event}>
+      <View className="min-h-9 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        {points.map(({kind, amount}) => (
+          <Tag
+            key={kind}
+            icon={pointKindLooks[kind].icon}
+            fill={pointKindLooks[kind].softFill}
+            label={t('activities.points', {
+              count: amount,
+              kind: t(`shared.pointKind.${kind}`),
+            })}
+          />
+        ))}
+        {points.length === 0 && mark && <MarkTag mark={mark} />}
+        <PlayAgainButton
+          event={{...event, venue: {allowsUserEvents}}}
+          size="small"
+          variant="outline"
+          className="ml-auto"
+        />
+      </View>
+    </ActivityCard>
+  );
+}

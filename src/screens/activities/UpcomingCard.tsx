@@ -1,0 +1,55 @@
+import type {Activity} from '@turnout/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Tag} from '../../components/content/Tag';
+import {Text} from '../../components/Text';
+import {useCheckIn} from '../../hooks/attendance';
+import {useNow} from '../../hooks/useNow';
+import {joinFacts} from '../../utils/format';
+import {goingText, spotsText} from '../../utils/seatText';
+import {CheckInButton, CheckInFailure} from '../event/actions/CheckInButton';
+import {soonText} from '../event/countdown';
+import {MarkTag} from '../event/parts/MarkTag';
+import {markOf, nextStep} from '../event/standing';
+import {ActivityCard} from './ActivityCard';
+
+export function UpcomingCard({activity}: {activity: Activity}): ReactElement {
+  const {t} = useTranslation();
+  const now = useNow();
+  const {event, registration} = activity;
+  const checkIn = useCheckIn(event.id);
+  const standing = {
+    registration: registration?.state ?? null,
+    invitation: null,
+  };
+  const step = nextStep(event, standing, now);
+  const mark = markOf(activity, now);
+  const soon = soonText(event, now);
+  const seats =
+    step === 'wait'
+      ? t('activities.waitingPlace', {place: registration?.waitingPlace})
+      : joinFacts(goingText(event), step !== 'checkIn' && spotsText(event));
+
+  return (
+    <ActivityCard event={event}>
+      <View className="min-h-9 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        {mark && mark !== 'going' && <MarkTag mark={mark} />}
+        {soon && <Tag label={soon} fill="limeSoft" />}
+        {step && (
+          <Text variant="caption" tone="quiet">
+            {seats}
+          </Text>
+        )}
+        {step === 'checkIn' && (
+          <CheckInButton checkIn={checkIn} size="small" className="ml-auto" />
+        )}
+      </View>
+      {step === 'checkIn' && checkIn.isError && (
+        <View className="py-1.5">
+          <CheckInFailure checkIn={checkIn} />
+        </View>
+      )}
+    </ActivityCard>
+  );
+}
