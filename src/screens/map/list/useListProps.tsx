@@ -1,0 +1,77 @@
+import {useMemo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {FlatListProps} from 'react-native';
+import {Notice} from '../../../components/feedback/Notice';
+import {useTabBarRoom} from '../../../components/layout/useTabBarRoom';
+import type {Whereabouts} from '../../../hooks/position';
+import {useNow} from '../../../hooks/useNow';
+import {useIsOffline} from '../../../store/connection';
+import {problemText} from '../../../utils/problemText';
+import type {Nearby} from '../useNearby';
+import {NearbyRow} from './NearbyRow';
+import {NothingListed, type Zooming} from './NothingListed';
+import {toRows, type Row} from './rows';
+
+export type ListProps = Pick<
+  FlatListProps<Row>,
+  | 'data'
+  | 'renderItem'
+  | 'windowSize'
+  | 'ListHeaderComponent'
+  | 'ListEmptyComponent'
+  | 'contentContainerStyle'
+>;
+
+/** The same list, whether it lies in the sheet or stands alone. */
+export function useListProps(
+  nearby: Nearby,
+  origin: Whereabouts,
+  zooming: Zooming,
+): ListProps {
+  const {t} = useTranslation();
+  const now = useNow();
+  const {venues} = nearby.inArea;
+  const rows = useMemo(
+    () => toRows(venues, origin, now),
+    [venues, origin, now],
+  );
+  const count = venues.reduce((sum, venue) => sum + venue.events.length, 0);
+
+  return {
+    data: rows,
+    renderItem: ({item, index}) => (
+      <NearbyRow
+        row={item}
+        origin={origin}
+        note={index === 0 ? t('map.list.inView', {count}) : undefined}
+      />
+    ),
+    // Every pan redraws the rows that are mounted, so few are.
+    windowSize: 5,
+    ListHeaderComponent:
+      nearby.read.isError && rows.length > 0 ? <OutOfDate {...nearby} /> : null,
+    ListEmptyComponent: <NothingListed nearby={nearby} zooming={zooming} />,
+    // The sheet's list takes no class names.
+    contentContainerStyle: {
+      gap: 10,
+      paddingHorizontal: 20,
+      paddingBottom: useTabBarRoom(),
+    },
+  };
+}
+
+/** Says why the rows are old, unless the offline banner already does. */
+function OutOfDate({read}: Nearby): ReactElement | null {
+  const {t} = useTranslation();
+
+  if (useIsOffline() || !read.error) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="error"
+      message={problemText(read.error)}
+      action={{label: t('common.retry'), onPress: read.refetch}}
+    />
+  );
+}

@@ -1,0 +1,6 @@
+import {createStoredStore} from './deviceStorage';
+
+export const useMapPreferences = createStoredStore('map', {
+  hidePast: true,
+  hasAskedForLocation: false,
+});
