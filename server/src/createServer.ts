@@ -68,10 +68,8 @@ export async function createServer({
   };
 
   await jobs.start();
-  await jobs.work('clubNews', job =>
-    tellFollowers(openContext(resources), job),
-  );
-  await jobs.work('mail', job => mailer.deliver(openContext(resources), job));
+  jobs.work('clubNews', job => tellFollowers(openContext(resources), job));
+  jobs.work('mail', job => mailer.deliver(openContext(resources), job));
   const dueWork = startDueWork(resources);
 
   serveApi(app, resources, routes);

@@ -1,9 +1,11 @@
+import {setTimeout as pause} from 'node:timers/promises';
 import {secondsInDay} from 'date-fns/constants';
 import type {FastifyBaseLogger} from 'fastify';
 import {CompiledQuery} from 'kysely';
 import type {Pool} from 'pg';
 import PgBoss from 'pg-boss';
 import type {Db} from '../db/connection';
+import {repeat, type Routine} from './repeat';
 
 /** Jobs hold ids only: never an address, a name or a code. */
 export interface Jobs {
@@ -27,10 +29,12 @@ const policy = {
   retryLimit: (3 * secondsInDay) / longestRetrySeconds,
 };
 const batchSize = 20;
+const pollMs = 2000;
+const stopWaitMs = 5000;
 
 export class JobQueue {
   private readonly boss: PgBoss;
-  private readonly workerIds = new Map<JobName, string>();
+  private readonly workers = new Map<JobName, Routine>();
 
   constructor(
     private readonly pool: Pool,
@@ -58,25 +62,36 @@ export class JobQueue {
     }
   }
 
-  async work<Name extends JobName>(
+  /**
+   * pg-boss 10's own `work` does not await the statement that settles a job, so
+   * a connection lost just then would end the process.
+   */
+  work<Name extends JobName>(
     name: Name,
     run: (job: Jobs[Name]) => Promise<void>,
-  ): Promise<void> {
+  ): void {
     const attempt = ({id, data}: PgBoss.Job<Jobs[Name]>): Promise<void> =>
-      run(data).catch((err: unknown) => {
-        this.log.warn({err, job: name}, 'job failed and will be retried');
-        return this.retryLater(name, id);
-      });
+      run(data)
+        .then(
+          () => this.boss.complete(name, id),
+          (err: unknown) => {
+            this.log.warn({err, job: name}, 'job failed and will be retried');
+            return this.retryLater(name, id);
+          },
+        )
+        .catch((err: unknown) =>
+          this.log.warn({err, job: name}, 'job is left to expire'),
+        );
 
-    const workerId = await this.boss.work<Jobs[Name]>(
-      name,
-      {batchSize},
-      async jobs => {
-        await Promise.all(jobs.map(attempt));
+    const worker = repeat(async () => {
+      // A fetch that fails yields no jobs.
+      const jobs = await this.boss.fetch<Jobs[Name]>(name, {batchSize});
+      await Promise.all(jobs.map(attempt));
+      if (jobs.length > 0) {
         this.wake(name);
-      },
-    );
-    this.workerIds.set(name, workerId);
+      }
+    }, pollMs);
+    this.workers.set(name, worker);
   }
 
   /** Adds jobs in the caller's transaction, so they exist only if it commits. */
@@ -94,8 +109,13 @@ export class JobQueue {
     afterCommit(() => this.wake(name));
   }
 
-  stop(): Promise<void> {
-    return this.boss.stop({timeout: 5000});
+  /** A job that outlasts the wait expires, and another server takes it. */
+  async stop(): Promise<void> {
+    await Promise.race([
+      Promise.all([...this.workers.values()].map(worker => worker.stop())),
+      pause(stopWaitMs, null, {ref: false}),
+    ]);
+    await this.boss.stop();
   }
 
   private async retryLater(name: JobName, id: string): Promise<void> {
@@ -110,9 +130,6 @@ export class JobQueue {
   }
 
   private wake(name: JobName): void {
-    const workerId = this.workerIds.get(name);
-    if (workerId) {
-      this.boss.notifyWorker(workerId);
-    }
+    void this.workers.get(name)?.run();
   }
 }
