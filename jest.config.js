@@ -14,6 +14,12 @@ module.exports = {
     {...onNode, displayName: 'rules', roots: ['<rootDir>/test/rules']},
     {...onNode, displayName: 'api', roots: ['<rootDir>/test/api']},
     {...onNode, displayName: 'server', roots: ['<rootDir>/test/server']},
+    {
+      ...onNode,
+      displayName: 'faults',
+      roots: ['<rootDir>/test/faults'],
+      globalSetup: '<rootDir>/test/faults/support/bundleServer.js',
+    },
     phoneProject('ios', ['test/app', 'test/device']),
     phoneProject('android', ['test/device/phone']),
   ],
