@@ -1,4 +1,3 @@
-import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {Agent, request} from 'node:http';
 import {apiPrefix} from '@turnout/contract';
@@ -8,13 +7,14 @@ import {openInbox} from '../../dev/server/inbox';
 import {createHttpApi} from '../../src/services/httpApi';
 import {password} from '../support/Backend';
 import {Caller, outcome} from '../support/Caller';
+import {spawnRelease} from '../support/spawnRelease';
 import {
   createTestDatabase,
   startTestServer,
   testEnvironment,
 } from '../support/testServer';
 
-let DATABASE_URL, inbox, child;
+let DATABASE_URL, inbox, running;
 
 beforeEach(async () => {
   DATABASE_URL = await createTestDatabase();
@@ -22,38 +22,21 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  child?.kill('SIGKILL');
+  running?.kill('SIGKILL');
   await inbox.close();
   await dropDatabase(DATABASE_URL);
 });
 
-/** The release entry point, as a process of its own. */
 function serve(settings = {}) {
-  child = spawn(process.execPath, ['--import=tsx', 'server/src/main.ts'], {
-    env: {
-      ...testEnvironment(DATABASE_URL, inbox),
-      LOG_LEVEL: 'debug',
-      HOST: '127.0.0.1',
-      PORT: '0',
-      ...settings,
-    },
+  running = spawnRelease(['--import=tsx', 'server/src/main.ts'], {
+    ...testEnvironment(DATABASE_URL, inbox),
+    ...settings,
   });
-  let output = '';
-  child.stdout.on('data', text => (output += text));
-  child.stderr.on('data', text => (output += text));
-  return {
-    ended: once(child, 'close').then(([code]) => ({code, output})),
-    async untilPrinted(pattern) {
-      while (!pattern.test(output)) {
-        await once(child.stdout, 'data');
-      }
-      return pattern.exec(output)[0];
-    },
-  };
+  return running;
 }
 
 async function signUpAt(server) {
-  const url = await server.untilPrinted(/http:\/\/127.0.0.1:\d+/);
+  const url = await server.untilListening();
   const api = createHttpApi({serverUrl: url});
   const body = {email: 'ana@example.org', password};
   const {token} = await new Caller(api).call('signUp', {body});
@@ -119,7 +102,7 @@ test('on SIGTERM it lets sockets go, finishes a request under way, and exits', a
   });
   await once(underWay, 'continue');
 
-  child.kill('SIGTERM');
+  server.kill('SIGTERM');
   await once(socket, 'disconnect');
   underWay.end(JSON.stringify({displayName: 'Ana'}));
 
@@ -138,7 +121,7 @@ test('at its most talkative, the log holds no secret, address or position', asyn
     await fetch(`${url}/${path}/K7M2Q-X9TBD`);
   }
   await server.untilPrinted(/will be retried/);
-  child.kill('SIGTERM');
+  server.kill('SIGTERM');
 
   const {output} = await server.ended;
   expect(output).toContain('"route":"/api/v1/links/:code/open","status":404');
