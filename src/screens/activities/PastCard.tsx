@@ -17,24 +17,26 @@ export function PastCard({activity}: {activity: Activity}): ReactElement {
 
   return (
     <ActivityCard event={event}>
-      <View className="min-h-9 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        {points.map(({kind, amount}) => (
-          <Tag
-            key={kind}
-            icon={pointKindLooks[kind].icon}
-            fill={pointKindLooks[kind].softFill}
-            label={t('activities.points', {
-              count: amount,
-              kind: t(`shared.pointKind.${kind}`),
-            })}
-          />
-        ))}
-        {points.length === 0 && mark && <MarkTag mark={mark} />}
+      <View className="min-h-9 flex-row items-center gap-2">
+        <View className="flex-1 flex-row flex-wrap gap-1.5">
+          {points.map(({kind, amount}) => (
+            <Tag
+              key={kind}
+              icon={pointKindLooks[kind].icon}
+              fill={pointKindLooks[kind].softFill}
+              label={t('activities.points', {
+                count: amount,
+                kind: t(`shared.pointKind.${kind}`),
+              })}
+            />
+          ))}
+          {points.length === 0 && mark && <MarkTag mark={mark} />}
+        </View>
         <PlayAgainButton
           event={{...event, venue: {allowsUserEvents}}}
           size="small"
           variant="outline"
-          className="ml-auto"
+          icon={undefined}
         />
       </View>
     </ActivityCard>

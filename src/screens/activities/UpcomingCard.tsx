@@ -29,14 +29,14 @@ export function UpcomingCard({activity}: {activity: Activity}): ReactElement {
   const seats =
     step === 'wait'
       ? t('activities.waitingPlace', {place: registration?.waitingPlace})
-      : joinFacts(goingText(event), step !== 'checkIn' && spotsText(event));
+      : joinFacts(goingText(event), spotsText(event));
 
   return (
     <ActivityCard event={event}>
       <View className="min-h-9 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        {mark && mark !== 'going' && <MarkTag mark={mark} />}
+        {mark && <MarkTag mark={mark} />}
         {soon && <Tag label={soon} fill="limeSoft" />}
-        {step && (
+        {step && step !== 'checkIn' && (
           <Text variant="caption" tone="quiet">
             {seats}
           </Text>

@@ -70,7 +70,9 @@ export function MapWithList({
           label={t('map.label')}
           padding={{top: BEHIND_HEADER + FILTER_BAR_HEIGHT, bottom: resting}}
           markers={
-            origin.source === 'device' ? [...pins, ownMarker(origin)] : pins
+            origin.source === 'device'
+              ? [...pins, ownMarker(origin, pins, zoom)]
+              : pins
           }
         />
       </View>

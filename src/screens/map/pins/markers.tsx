@@ -1,4 +1,5 @@
 import {
+  metresBetween,
   phaseOf,
   type Cluster,
   type Coordinates,
@@ -6,10 +7,11 @@ import {
 } from '@turnout/contract';
 import {i18n} from '../../../../translations';
 import type {MapMarker} from '../../../device/map';
+import {metresPerPoint} from '../geometry';
 import {ClusterPin, EventPin, OwnPosition, VenuePin} from './pictures';
-import type {Spot} from './spots';
+import {PIN_SPACING, type Spot} from './spots';
 
-const layers = {own: 0, venue: 1, finished: 2, event: 3, cluster: 4};
+const layers = {bottom: 0, venue: 1, finished: 2, event: 3, cluster: 4, top: 5};
 
 function labelOf(
   [{name}, ...others]: Spot,
@@ -71,13 +73,22 @@ export function clusterMarker({lat, lng, count}: Cluster): MapMarker {
   };
 }
 
-export function ownMarker({lat, lng}: Coordinates): MapMarker {
+/** On top, unless it stands on a pin, whose taps it would take on a phone. */
+export function ownMarker(
+  {lat, lng}: Coordinates,
+  pins: MapMarker[],
+  zoom: number,
+): MapMarker {
+  const pinRadius = (PIN_SPACING / 2) * metresPerPoint(lat, zoom);
+  const isOnPin = pins.some(
+    ({position}) => metresBetween(position, {lat, lng}) < pinRadius,
+  );
   return {
     id: 'own',
     position: {lat, lng},
     label: i18n.t('map.pin.you'),
     content: <OwnPosition />,
     contentKey: 'own',
-    zIndex: layers.own,
+    zIndex: isOnPin ? layers.bottom : layers.top,
   };
 }

@@ -72,7 +72,7 @@ export function ClusterPin({count}: {count: number}): ReactElement {
 
 export function OwnPosition(): ReactElement {
   return (
-    <View className="h-12 w-12 items-center justify-center rounded-full bg-iris/20">
+    <View className="h-9 w-9 items-center justify-center rounded-full bg-iris/25">
       <View className="h-[18px] w-[18px] rounded-full border-[3px] border-snow bg-iris" />
     </View>
   );
