@@ -4,7 +4,9 @@ const onNode = {
   testEnvironment: 'node',
   transform: {'\\.[jt]s$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
   // These are published as ES modules only.
-  transformIgnorePatterns: ['/node_modules/(?!@remix-run/|uuid/)'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!@remix-run/|uuid/|@mapbox/|pbf/)',
+  ],
   setupFiles: ['<rootDir>/test/support/seedProperties.ts'],
 };
 
@@ -20,6 +22,7 @@ module.exports = {
       roots: ['<rootDir>/test/faults'],
       globalSetup: '<rootDir>/test/faults/support/bundleServer.js',
     },
+    {...onNode, displayName: 'dev', roots: ['<rootDir>/test/dev']},
     phoneProject('ios', ['test/app', 'test/device']),
     phoneProject('android', ['test/device/phone']),
   ],

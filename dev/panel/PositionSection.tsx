@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
-import {Chip} from '../../src/components/forms/Chip';
+import {InfoRow} from '../../src/components/content/InfoRow';
+import {CheckMark} from '../../src/components/forms/CheckMark';
 import {venues} from '../demo/venues';
 import {
   outOfReachM,
@@ -17,6 +17,7 @@ const places = [
 
 export function PositionSection(): ReactElement {
   const {place, metresOff} = useStandpoint();
+  const isOff = metresOff > 0;
 
   return (
     <Section title="Position">
@@ -32,18 +33,14 @@ export function PositionSection(): ReactElement {
           <option key={name}>{name}</option>
         ))}
       </select>
-      <View role="radiogroup" aria-label="Distance" className="flex-row gap-2">
-        {[0, outOfReachM].map(metres => (
-          <Chip
-            key={metres}
-            role="radio"
-            label={metres ? `${metres} m off` : 'On the spot'}
-            selected={place !== null && metres === metresOff}
-            disabled={!place}
-            onPress={() => stand({metresOff: metres})}
-          />
-        ))}
-      </View>
+      <InfoRow
+        role="checkbox"
+        aria-checked={isOff}
+        title={`Stand ${outOfReachM} m off`}
+        trailing={<CheckMark checked={isOff} />}
+        disabled={!place}
+        onPress={() => stand({metresOff: isOff ? 0 : outOfReachM})}
+      />
     </Section>
   );
 }

@@ -40,11 +40,11 @@ export function createDatabaseIfMissing(
   databaseUrl: string,
   copyOfUrl?: string,
 ): Promise<void> {
-  const name = nameIn(databaseUrl);
-  const template = escapeIdentifier(
-    copyOfUrl ? nameIn(copyOfUrl) : 'template0',
-  );
   return administer(databaseUrl, async client => {
+    const name = nameIn(databaseUrl);
+    const template = escapeIdentifier(
+      copyOfUrl ? nameIn(copyOfUrl) : 'template0',
+    );
     // Commands that start together take turns, until they disconnect.
     await client.query('select pg_advisory_lock(hashtext($1))', [name]);
     const {rowCount} = await client.query(
