@@ -1,6 +1,7 @@
 import type {Problem} from '../errors/problems';
 import {limits} from '../limits';
 import type {RegistrationState} from '../schemas/attendance';
+import type {EventSummary} from '../schemas/events';
 import type {
   Answer,
   InvitationState,
@@ -52,7 +53,9 @@ export interface InvitationPlan<Event> extends InviteResult {
   dates: Event[];
 }
 
-function planFor<Event extends {id: string}>(
+type Invitable = Pick<EventSummary, 'id' | 'inviteOnly'>;
+
+function planFor<Event extends Invitable>(
   userId: string,
   facts: InviteFacts<Event>,
 ): InvitationPlan<Event> {
@@ -71,14 +74,16 @@ function planFor<Event extends {id: string}>(
       facts.byOrganizer,
     );
 
-  const offered = facts.reachableIds.includes(userId) ? facts.dates : [];
+  const offered = facts.reachableIds.includes(userId)
+    ? facts.dates.filter(date => facts.byOrganizer || !date.inviteOnly)
+    : [];
   const dates = offered.filter(date => outcomeOn(date) === 'invited');
   const telling = dates[0] ?? offered[0];
   return {userId, result: telling ? outcomeOn(telling) : 'unavailable', dates};
 }
 
 /** Someone is invited if any date takes them; else the first date says why not. */
-export function planInvitations<Event extends {id: string}>(
+export function planInvitations<Event extends Invitable>(
   userIds: string[],
   facts: InviteFacts<Event>,
 ): InvitationPlan<Event>[] {

@@ -14,6 +14,7 @@ import {fillSeats} from '../attendance/seats';
 import type {UserContext} from '../context';
 import {tellAudience} from './audience';
 import {lockVenue, readBookings} from './bookings';
+import {closeToOutsiders} from './closeToOutsiders';
 import {
   lockSeriesPart,
   requireOrganizer,
@@ -56,7 +57,6 @@ async function saveEdit(
   context: UserContext,
   {before, after}: Edit<Editable>,
 ): Promise<void> {
-  const {db, userId} = context;
   const {
     title,
     category,
@@ -67,20 +67,14 @@ async function saveEdit(
     inviteOnly,
   } = after;
   const reminded = before.reminded && isEqual(before.start, start);
-  await db
+  await context.db
     .updateTable('events')
     .set({title, category, start, durationMin})
     .set({capacity, description, inviteOnly, reminded})
     .where('id', '=', after.id)
     .execute();
   if (inviteOnly && !before.inviteOnly) {
-    // From here on only the host lets people in.
-    await db
-      .updateTable('inviteLinks')
-      .set({turnedOff: true})
-      .where('eventId', '=', after.id)
-      .where('senderId', '<>', userId)
-      .execute();
+    await closeToOutsiders(context, after.id);
   }
   await fillSeats(context, after);
 }

@@ -28,6 +28,12 @@ const attendees = sql`array(
 const waitingCount = sql`(
   select count(*) from registrations where event_id = events.id and state = 'waiting')`;
 
+// The inner `events` hides the outer, whose columns come in through `this`.
+const laterDates = sql`(
+  select count(*) from (select events.series_id, events.start) this
+  join events on events.series_id = this.series_id and events.start > this.start
+  where events.status = 'scheduled' and ${visibleTo(reader)})`;
+
 const announcements = sql`array(
   select json_build_object('id', id, 'text', text, 'createdAt', ${isoText('created_at')})
   from announcements
@@ -65,9 +71,7 @@ const readDetail = preparedJson(
       'hostUser', ${personJson(sql`events.host_user_id`)},
       'hostClubName', (select name from clubs where id = events.host_club_id),
       'seriesId', events.series_id,
-      'laterDates', (
-        select count(*) from events later where later.series_id = events.series_id
-          and later.start > events.start and later.status = 'scheduled'),
+      'laterDates', ${laterDates},
       'cancelReason', events.cancel_reason,
       'attendees', ${attendees},
       'waitingCount', ${waitingCount},

@@ -94,7 +94,14 @@ export async function takeBackInvitation(
   context: UserContext,
   {params: {id}}: ParsedInput<'takeBackInvitation'>,
 ): Promise<void> {
-  const {invitee} = await lockSent(context, id);
+  const {db} = context;
+  const {invitation, invitee} = await lockSent(context, id);
   refuseIf(takeBackProblem(invitee));
-  await context.db.deleteFrom('invitations').where('id', '=', id).execute();
+  await db.deleteFrom('invitations').where('id', '=', id).execute();
+  // A place given up on the waiting list would keep an invite-only event open.
+  const {eventId, toUserId: userId} = invitation;
+  await db
+    .deleteFrom('registrations')
+    .where(eb => eb.and({eventId, userId, state: 'withdrawn'}))
+    .execute();
 }
