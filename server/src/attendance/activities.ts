@@ -3,7 +3,7 @@ import {sql} from 'kysely';
 import type {UserContext} from '../context';
 import {listedEventJson} from '../db/json';
 import {eventStartSeconds, paginate} from '../db/paginate';
-import {organizedBy} from '../events/visibility';
+import {organizedBy, visibleTo} from '../events/visibility';
 import type {Reply} from '../http/Route';
 import {earningsJson, registrationJson} from './json';
 
@@ -32,7 +32,8 @@ export function listActivities(
       'allowsUserEvents',
       earningsJson(userId).as('points'),
     ])
-    .where('events.id', 'in', joined.union(hosted));
+    .where('events.id', 'in', joined.union(hosted))
+    .where(visibleTo(userId));
   const isPast = sql<boolean>`(ends_at <= ${now} or events.id in ${completed})`;
   const order = {by: eventStartSeconds, tie: 'events.id'};
 
