@@ -15,6 +15,7 @@ export * from './rules/hosting';
 export * from './rules/inviting';
 export * from './rules/levels';
 export * from './rules/localTime';
+export * from './rules/nameSearch';
 export * from './rules/notices';
 export * from './rules/points';
 export * from './rules/postalCodes';

@@ -1,6 +1,7 @@
 import {
   holdsSeat,
   limits,
+  matchesMidWord,
   userCategories,
   wholeList,
   type Candidate,
@@ -23,12 +24,13 @@ const fold = (name: string): string =>
   name
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/ς/g, 'σ')
+    .replace(/’/g, "'");
 
-/** Two letters match the start of a word; more match anywhere. */
 function nameMatches(name: string, typed: string): boolean {
   const text = fold(typed);
-  return ` ${fold(name)}`.includes(text.length > 2 ? text : ` ${text}`);
+  return ` ${fold(name)}`.includes(matchesMidWord(text) ? text : ` ${text}`);
 }
 
 function isFindable(

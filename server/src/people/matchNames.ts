@@ -1,4 +1,4 @@
-import {limits} from '@turnout/contract';
+import {limits, matchesMidWord} from '@turnout/contract';
 import {sql, type RawBuilder} from 'kysely';
 import type {UserContext} from '../context';
 import {blockedWith} from '../events/visibility';
@@ -26,7 +26,7 @@ export async function matchNames(
   const literal = folded.replace(/[\\%_]/g, '\\$&');
   const prefix = `${literal}%`;
   // Two letters make a trigram only at the start of a word.
-  const within = folded.length > 2 ? `%${literal}%` : `% ${literal}%`;
+  const within = matchesMidWord(folded) ? `%${literal}%` : `% ${literal}%`;
   const people = db.selectFrom('users').select('id').where(findableBy(userId));
 
   const found = await people

@@ -9,10 +9,12 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create domain longitude as double precision check (value between -180 and 180);
     create domain filled_text as text check (btrim(value) <> '');
 
-    -- ICU lowers every script, whatever locale the database was made with.
+    -- ICU lowers every script, whatever locale the database was made with. It
+    -- ends a Greek word with ς, which would stop a prefix from matching.
     create function fold_name(name text) returns text
       language sql immutable parallel safe
-      return lower(public.unaccent('public.unaccent', name) collate "und-x-icu");
+      return translate(
+        lower(public.unaccent('public.unaccent', name) collate "und-x-icu"), 'ς', 'σ');
 
     create table postal_codes (
       code filled_text primary key,
