@@ -1,9 +1,28 @@
 import {refuse, type ParsedInput} from '@turnout/contract';
 import {verify} from 'argon2';
-import type {VisitorContext} from '../context';
+import {inTransaction, type VisitorContext} from '../context';
 import type {Reply} from '../http/Route';
 import {hashPassword} from './passwords';
 import {openSession} from './sessions';
+
+/**
+ * Checking a password takes long enough for a reset to pass meanwhile. The lock
+ * has the reset either refuse this session or end it.
+ */
+function openUnlessPasswordChanged(
+  visitor: VisitorContext,
+  {id, passwordHash}: {id: string; passwordHash: string},
+): Promise<Reply<'signIn'>> {
+  return inTransaction(visitor, async context => {
+    const unchanged = await context.db
+      .selectFrom('users')
+      .select('id')
+      .where(eb => eb.and({id, passwordHash}))
+      .forShare()
+      .executeTakeFirst();
+    return unchanged ? openSession(context, id) : refuse('wrong_credentials');
+  });
+}
 
 export function signIn(
   context: VisitorContext,
@@ -31,6 +50,6 @@ export function signIn(
     }
     return user.suspended
       ? refuse('account_suspended')
-      : openSession(context, user.id);
+      : openUnlessPasswordChanged(context, user);
   });
 }

@@ -1,4 +1,9 @@
-import {refuse, wholeList, type ParsedInput} from '@turnout/contract';
+import {
+  celebratedTypes,
+  refuse,
+  wholeList,
+  type ParsedInput,
+} from '@turnout/contract';
 import {sql} from 'kysely';
 import type {UserContext} from '../context';
 import {rowCount} from '../db/expressions';
@@ -33,7 +38,7 @@ export async function listCelebrations({
     .selectFrom('notifications')
     .select(notificationJson.as('json'))
     .where('userId', '=', userId)
-    .where('type', 'in', ['level_up', 'trophy'])
+    .where('type', 'in', celebratedTypes)
     .where('celebrated', '=', false)
     .orderBy('seq')
     .execute();
