@@ -15,6 +15,7 @@ import {
   isVisible,
   type EventRow,
 } from '../eventRows';
+import {byStart} from '../ordering';
 import type {Row} from '../store';
 
 function venuesIn(
@@ -48,6 +49,12 @@ function clustersIn(context: Context, view: Bounds): Cluster[] {
   }));
 }
 
+function withinLimit(events: EventRow[]): EventRow[] {
+  const rank = ({status}: EventRow): number => Number(status === 'finished');
+  const finishedLast = events.sort((a, b) => rank(a) - rank(b));
+  return byStart(finishedLast.slice(0, limits.mapEventsPerVenue));
+}
+
 function calendarEntry(
   context: UserContext,
   event: EventRow,
@@ -75,9 +82,11 @@ export const venueHandlers = {
       query.categories.length === 0 || query.categories.includes(category);
     const venues = inView.map(venue => ({
       ...venue,
-      events: eventsWithin(context.db.events.all({venueId: venue.id}), range)
-        .filter(event => isWanted(event) && isVisible(context, event))
-        .slice(0, limits.mapEventsPerVenue),
+      events: withinLimit(
+        eventsWithin(context.db.events.all({venueId: venue.id}), range).filter(
+          event => isWanted(event) && isVisible(context, event),
+        ),
+      ),
     }));
     return {venues, clusters: []};
   },

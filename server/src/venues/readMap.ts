@@ -13,11 +13,14 @@ import {readClusters} from './clusters';
 import {inRange} from './eventsInRange';
 import {inViewport, viewportValues} from './viewport';
 
+// At a venue with too many to send, finished events give way to those to come.
 const events = sql`array(
-  select json_build_object(${eventSummaryFields}) from events
-  where venue_id = venues.id and ${inRange(sql`$7`, sql`$8`)}
-    and category = any($9) and ${visibleTo(sql`$10::uuid`)}
-  order by start limit ${sql.lit(limits.mapEventsPerVenue)})`;
+  select summary from (
+    select start, json_build_object(${eventSummaryFields}) as summary from events
+    where venue_id = venues.id and ${inRange(sql`$7`, sql`$8`)}
+      and category = any($9) and ${visibleTo(sql`$10::uuid`)}
+    order by status = 'finished', start limit ${sql.lit(limits.mapEventsPerVenue)}
+  ) chosen order by start)`;
 
 /** Null when the view holds too many venues to send one by one. */
 const readPins = preparedJson(

@@ -1,3 +1,4 @@
+import {subHours} from 'date-fns/subHours';
 import {outcome} from '../../support/Caller';
 import {at} from '../../support/chicago';
 import {around, hostedGame, pinOf, titles} from '../../support/scenes';
@@ -73,6 +74,28 @@ export function map(town: Town) {
       {title: 'Under way'},
       {title: 'Just inside'},
     ]);
+  });
+
+  test('a busy week behind a venue does not hide what is to come', async () => {
+    const {host, venue, event} = await hostedGame(town);
+    const played = {
+      venueId: venue.id,
+      title: 'Over',
+      category: 'play',
+      durationMin: 60,
+      status: 'finished',
+    };
+    for (let hours = 1; hours <= 50; hours += 1) {
+      await town.backend.insert('events', {
+        ...played,
+        start: subHours(at('12:00'), hours),
+      });
+    }
+
+    const range = {from: at('12:00', '2027-02-22'), to: at('23:00')};
+    const {events} = await pinOf(host, venue, range);
+
+    expect([events.length, events.at(-1).id]).toEqual([50, event.id]);
   });
 
   test('categories filter the events and keep the venue', async () => {
