@@ -1,0 +1,30 @@
+import {useRead, type Read} from './api/useRead';
+import {useWrite, type Write} from './api/useWrite';
+
+export function useLinkStatus(id: string): Read<'getLink'> {
+  // It may have been replaced on another device.
+  return useRead('getLink', {params: {id}}, {staleTime: 0});
+}
+
+export function useCreateLink(
+  id: string,
+  {replace} = {replace: false},
+): Write<'createLink'> {
+  return useWrite('createLink', () => ({params: {id}, body: {replace}}), {
+    refreshes: ['getLink', 'getEvent'],
+  });
+}
+
+export function useTurnOffLink(id: string): Write<'turnOffLink'> {
+  return useWrite('turnOffLink', () => ({params: {id}}), {
+    refreshes: ['getLink'],
+  });
+}
+
+export function useLinkPreview(code: string): Read<'previewLink'> {
+  return useRead('previewLink', {params: {code}}, {meta: {fleeting: true}});
+}
+
+export function useOpenLink(): Write<'openLink', string> {
+  return useWrite('openLink', (code: string) => ({params: {code}}));
+}

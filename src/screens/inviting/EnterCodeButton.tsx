@@ -1,0 +1,32 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, type ButtonProps} from '../../components/buttons/Button';
+import {TicketIcon} from '../../components/icons/icons';
+import {EnterCodeSheet} from './EnterCodeSheet';
+
+export function EnterCodeButton(
+  look: Pick<ButtonProps, 'size' | 'variant' | 'className'>,
+): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [isOpen, setOpen] = useState(false);
+
+  return (
+    <>
+      <Button
+        size="small"
+        variant="soft"
+        icon={TicketIcon}
+        label={t('inviting.code.enter')}
+        onPress={() => setOpen(true)}
+        {...look}
+      />
+      <EnterCodeSheet
+        open={isOpen}
+        onClose={() => setOpen(false)}
+        onOpened={eventId => navigation.navigate('Event', {eventId})}
+      />
+    </>
+  );
+}

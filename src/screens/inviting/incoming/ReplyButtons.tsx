@@ -1,0 +1,26 @@
+import type {ApiError} from '@turnout/contract';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import type {ButtonProps} from '../../../components/buttons/Button';
+import {Notice} from '../../../components/feedback/Notice';
+import {problemText} from '../../../utils/problemText';
+import {WriteButton} from '../../shared/WriteButton';
+
+export interface Reply {
+  /** Accept or, while the event is full, its waiting list. Null once on that. */
+  yes: ButtonProps | null;
+  no: ButtonProps;
+  error: ApiError | null;
+}
+
+export function ReplyButtons({yes, no, error}: Reply): ReactElement {
+  return (
+    <>
+      {error && <Notice tone="error" message={problemText(error)} />}
+      <View className="flex-row flex-wrap gap-x-3 gap-y-2">
+        <WriteButton variant="outline" className="grow" {...no} />
+        {yes && <WriteButton className="grow" {...yes} />}
+      </View>
+    </>
+  );
+}

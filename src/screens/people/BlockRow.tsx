@@ -1,0 +1,52 @@
+import type {Person} from '@turnout/contract';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {InfoRow} from '../../components/content/InfoRow';
+import {showToast} from '../../components/feedback/showToast';
+import {BlockIcon} from '../../components/icons/icons';
+import {useBlock} from '../../hooks/people';
+import {useIsOffline} from '../../store/connection';
+import {ConfirmWriteSheet} from '../shared/ConfirmWriteSheet';
+import {UnblockRow} from './UnblockRow';
+
+interface BlockRowProps {
+  person: Person;
+  isBlocked: boolean;
+}
+
+export function BlockRow({person, isBlocked}: BlockRowProps): ReactElement {
+  const {t} = useTranslation();
+  const isOffline = useIsOffline();
+  const [isAsking, setAsking] = useState(false);
+  const name = person.displayName;
+  const block = useBlock(person.id, () => {
+    setAsking(false);
+    showToast({title: t('people.block.done', {name})});
+  });
+
+  return (
+    <>
+      {isBlocked ? (
+        <UnblockRow person={person} subtitle={t('people.block.state')} />
+      ) : (
+        <InfoRow
+          icon={BlockIcon}
+          title={t('people.block.action')}
+          trailing={null}
+          disabled={isOffline}
+          onPress={() => setAsking(true)}
+        />
+      )}
+      <ConfirmWriteSheet
+        destructive
+        open={isAsking}
+        title={t('people.block.title', {name})}
+        message={t('people.block.message')}
+        confirmLabel={t('people.block.action')}
+        write={block}
+        onConfirm={block.mutate}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}
