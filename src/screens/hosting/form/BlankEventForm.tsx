@@ -4,7 +4,12 @@ import {useNow} from '../../../hooks/useNow';
 import {PendingScreen} from '../../shared/PendingScreen';
 import {NewEventForm} from './NewEventForm';
 import type {EventFormOptions} from './useEventForm';
-import {blankValues, type FormValues, type TimeHints} from './values';
+import {
+  blankValues,
+  hintedStart,
+  type FormValues,
+  type TimeHints,
+} from './values';
 
 interface BlankEventFormProps extends Pick<EventFormOptions, 'venues'> {
   title: string;
@@ -23,7 +28,7 @@ export function BlankEventForm({
   const [venue] = venues;
   const calendar = useVenueBookings(venue);
   const [blank, setBlank] = useState<FormValues>();
-  if (!blank && (hints.start || !calendar.isPending)) {
+  if (!blank && (hintedStart(hints, now) || !calendar.isPending)) {
     const bookings = calendar.data?.items ?? [];
     setBlank({...blankValues(venue.id, hints, bookings, now), ...preset});
   }

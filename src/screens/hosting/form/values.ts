@@ -45,7 +45,12 @@ export interface TimeHints {
   durationMin?: string;
 }
 
-/** Starts at the hinted time if that can be had, or else at the next free one. */
+export function hintedStart(hints: TimeHints, now: Date): string | undefined {
+  const start = fields.start.safeParse(hints.start).data;
+  return start && !startProblem(start, now) ? start : undefined;
+}
+
+/** Starts at the hinted time, or else at the next free one. */
 export function blankValues(
   venueId: string,
   hints: TimeHints,
@@ -55,16 +60,13 @@ export function blankValues(
   const durationMin = eventFormSchema.shape.durationMin
     .catch(USUAL_DURATION_MIN)
     .parse(hints.durationMin);
-  const hinted = fields.start.safeParse(hints.start).data;
   const soon = {start: nextQuarterHour(now), durationMin};
   return {
     venueId,
     title: '',
     category: 'play',
     start:
-      hinted && !startProblem(hinted, now)
-        ? hinted
-        : nextFreeStart(soon, bookings).toISOString(),
+      hintedStart(hints, now) ?? nextFreeStart(soon, bookings).toISOString(),
     durationMin: String(durationMin),
     capacity: '',
     description: '',
