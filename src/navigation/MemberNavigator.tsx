@@ -46,7 +46,12 @@ export function MemberNavigator(): ReactElement {
           <ScreenBoundary>{children}</ScreenBoundary>
         )}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Venue" component={VenueScreen} />
+        <Stack.Screen
+          name="Venue"
+          component={VenueScreen}
+          // Away from the edge, a swipe belongs to the calendar.
+          options={{fullScreenGestureEnabled: false}}
+        />
         <Stack.Screen name="Event" component={EventScreen} />
         <Stack.Screen name="Attendees" component={AttendeesScreen} />
         <Stack.Screen name="CreateEvent" component={CreateEventScreen} />

@@ -41,7 +41,7 @@ export function VenueHeader({venue}: {venue: VenueDetail}): ReactElement {
         </HeaderBar>
       </View>
       <View className="-mt-7 rounded-t-sheet bg-page px-gutter pt-4">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-0.5">
           <Text
             role="heading"
             variant="heading"
@@ -55,7 +55,7 @@ export function VenueHeader({venue}: {venue: VenueDetail}): ReactElement {
             <Tag icon={LockIcon} label={t('venue.restricted')} />
           )}
         </View>
-        <Text variant="caption" tone="quiet" className="mt-0.5">
+        <Text variant="caption" tone="quiet" className="mt-1">
           {joinFacts(t(`shared.venueType.${venue.type}`), venue.addressText)}
         </Text>
       </View>

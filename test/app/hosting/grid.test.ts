@@ -1,5 +1,4 @@
 import {
-  addLocalDays,
   endOf,
   findClash,
   overlaps,

@@ -25,6 +25,7 @@ export function CalendarPage({
   const {t} = useTranslation();
   const {grid, week} = useGrid(venue, day, view);
   const isEmpty = grid?.columns.every(column => column.blocks.length === 0);
+  const hasSlots = grid?.columns.some(column => column.slots.length > 0);
   const pending = week.error ? (
     <ScrollView contentContainerClassName="grow justify-center">
       <ReadFailure compact error={week.error} onRetry={week.refetch} />
@@ -50,7 +51,7 @@ export function CalendarPage({
           variant="caption"
           tone="quiet"
           className="border-b border-hairline px-4 py-2.5 text-center">
-          {t(`venue.empty.${view}`)}
+          {t(hasSlots ? 'venue.empty.open' : `venue.empty.${view}`)}
         </Text>
       )}
       {grid ? <TimeGrid grid={grid} venue={venue} view={view} /> : pending}

@@ -12,7 +12,11 @@ import {useOpenEvent} from '../../event/useOpenEvent';
 import {NarrowFace, WideFace} from './BlockFace';
 import type {Frame} from './metrics';
 
-const bookedLook = {icon: LockIcon, fill: 'card', softFill: 'page'} as const;
+const bookedLook = {
+  icon: LockIcon,
+  fill: 'card',
+  softFill: 'hairline',
+} as const;
 
 interface EntryBlockProps {
   entry: CalendarEntry;

@@ -6,7 +6,7 @@ import {useColors} from '../../../theme/useColors';
 /** Fills its parent with diagonal stripes. */
 export function Hatching(): ReactElement {
   const id = useId();
-  const {hairline} = useColors();
+  const {card} = useColors();
 
   return (
     <View aria-hidden className="absolute inset-0">
@@ -15,7 +15,8 @@ export function Hatching(): ReactElement {
           <Pattern id={id} width={16} height={16} patternUnits="userSpaceOnUse">
             <Path
               d="M-4 4l8-8M-4 20L20-4M12 20l8-8"
-              stroke={hairline}
+              stroke={card}
+              strokeOpacity={0.45}
               strokeWidth={5.5}
             />
           </Pattern>

@@ -10,8 +10,8 @@ import {OVERHANG_MIN, type Grid} from '../layout/grid';
 import {DayColumn} from './DayColumn';
 import {metrics} from './metrics';
 
-/** How much shows above the minute at which the grid opens. */
-const LEAD_MIN = 45;
+/** The points that show above the minute at which the grid opens. */
+const LEAD = 60;
 
 interface TimeGridProps {
   grid: Grid;
@@ -33,10 +33,10 @@ function ScaledGrid({
   const {view, venue} = props;
   const {axisWidth, endPadding} = metrics[view];
   const scroller = useRef<ScrollView>(null);
-  const [opening] = useState(() => {
-    const hour = Math.floor((usefulMinute(grid) - LEAD_MIN) / 60);
-    return {y: Math.max(0, hour * 60 * scale), animated: false};
-  });
+  const [opening] = useState(() => ({
+    y: Math.max(0, usefulMinute(grid) * scale - LEAD),
+    animated: false,
+  }));
   // A browser can scroll before the first paint; a phone once it has measured.
   useLayoutEffect(() => {
     scroller.current?.scrollTo(opening);

@@ -34,7 +34,8 @@ export function VenueCalendar({
   };
 
   return (
-    <View className="flex-1 gap-2 pb-1 pt-3">
+    <View
+      className={`flex-1 gap-2 pt-3 ${venue.allowsUserEvents ? 'mb-1' : 'mb-4'}`}>
       <CalendarBar
         day={day}
         timeZone={venue.timeZone}
@@ -67,10 +68,9 @@ export function VenueCalendar({
       {pageNumber(day, view) !== pageNumber(today, view) && (
         <Button
           size="small"
-          variant="soft"
           icon={CalendarIcon}
           label={t('format.today')}
-          className="absolute bottom-2.5 right-8"
+          className="absolute bottom-1.5 right-8"
           onPress={() => onShowDay(today)}
         />
       )}

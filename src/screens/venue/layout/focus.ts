@@ -7,8 +7,11 @@ const AFTER_WORK = 17 * 60;
 /** About as much of a day as a phone shows at once. */
 const SCREENFUL = 6 * 60;
 
-const TOUCH_HEIGHT = 44;
-const hourHeights = {day: {min: 60, max: 120}, week: {min: 48, max: 100}};
+/** In points: the height that a block should have, and an hour's least and most. */
+const heights = {
+  day: {block: 44, min: 60, max: 120},
+  week: {block: 24, min: 48, max: 96},
+};
 
 function blocksOf({columns}: Grid): Extent[] {
   return columns.flatMap(column => column.blocks);
@@ -16,9 +19,9 @@ function blocksOf({columns}: Grid): Extent[] {
 
 /** Points a minute. The grid stretches until its shortest event is easy to read and tap. */
 export function scaleOf(grid: Grid, view: CalendarView): number {
-  const shortest = Math.min(...blocksOf(grid).map(block => block.length));
-  const {min, max} = hourHeights[view];
-  return Math.min(Math.max(TOUCH_HEIGHT / shortest, min / 60), max / 60);
+  const shortest = Math.min(...blocksOf(grid).map(({length}) => length));
+  const {block, min, max} = heights[view];
+  return Math.min(Math.max(block / shortest, min / 60), max / 60);
 }
 
 /** Where a grid opens: today at the present, otherwise where most events start. */
