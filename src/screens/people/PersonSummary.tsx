@@ -86,9 +86,11 @@ function BestTrophy({
   trophies: Trophy[];
 }): ReactElement {
   const {t} = useTranslation();
-  const best = trophyTiers.findLast(tier =>
-    trophies.some(won => won.kind === kind && won.tier === tier),
-  );
+  const best = trophyTiers
+    .filter(tier =>
+      trophies.some(won => won.kind === kind && won.tier === tier),
+    )
+    .at(-1);
 
   return (
     <View accessible className="items-center">
