@@ -1,5 +1,6 @@
 import {password} from '../../support/Backend';
 import {outcome} from '../../support/Caller';
+import {hostedGame} from '../../support/scenes';
 import type {Town} from '../../support/Town';
 
 export function signingIn(town: Town) {
@@ -114,6 +115,18 @@ export function signingIn(town: Town) {
 
     expect(await outcome(ana.call('getMe'))).toBe('401 signed_out');
     expect((await tablet.call('getMe')).pushToken).toBeNull();
+  });
+
+  test('a suspended host’s future events are cancelled', async () => {
+    const ana = await town.signUp('Ana');
+    const {host, event} = await hostedGame(town, {}, [ana]);
+
+    await town.backend.update('users', {id: host.id}, {suspended: true});
+    await town.backend.runDueWork();
+
+    expect(await ana.notifications()).toMatchObject([
+      {change: 'cancelled', targetId: event.id},
+    ]);
   });
 
   test('a suspended account is locked out at once, and told why', async () => {
