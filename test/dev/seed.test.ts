@@ -9,6 +9,7 @@ import {
 } from '../../dev/demo/logins';
 import {venueId} from '../../dev/demo/venues';
 import {seedDatabase} from '../../dev/server/seed/seedDatabase';
+import {expectInvariants} from '../faults/support/invariants';
 import {at, fixNear} from '../support/chicago';
 import {openPostgresBackend} from '../support/postgresBackend';
 import {Town} from '../support/Town';
@@ -41,21 +42,11 @@ async function openAtCourt(caller) {
   );
 }
 
-async function inconsistencies() {
-  const {rows} = await town.backend.server.resources.pool.query(`
-    select 'total', id from users
-    where play_points + influence_points + support_points <>
-      (select coalesce(sum(amount), 0) from point_entries where user_id = users.id)
-    union all select 'rewards', id from users
-    where level - 1 <> (select count(*) from earned_rewards where user_id = users.id)
-    union all select 'head count', id from events
-    where registered_count <> (select count(*) from registrations
-      where event_id = events.id and state in ('registered', 'checked_in', 'completed'))
-    union all select 'paid twice', user_id from (
-      select user_id, start, lag(ends_at) over (partition by user_id order by start) as busy_until
-      from registrations join events on events.id = event_id where state = 'completed') visits
-    where start < busy_until`);
-  return rows;
+function expectSoundData() {
+  const {clock, server} = town.backend;
+  const query = async (text, values) =>
+    (await server.resources.pool.query(text, values)).rows;
+  return expectInvariants({query, clock});
 }
 
 it('seeds a city that each login can use, and adds nothing on a second start', async () => {
@@ -70,7 +61,7 @@ it('seeds a city that each login can use, and adds nothing on a second start', a
   await startAt(at('12:20'));
 
   expect(await countRows()).toEqual(before);
-  expect(await inconsistencies()).toEqual([]);
+  await expectSoundData();
   for (const login of logins) {
     const caller = await signIn(login);
     expect((await caller.call('getProgress')).trophies).not.toEqual([]);
@@ -106,7 +97,7 @@ it('tops up to a later date around what a developer did', async () => {
   expect((await maya.call('getProgress')).playPoints).toBeGreaterThan(
     playPoints + game.durationMin,
   );
-  expect(await inconsistencies()).toEqual([]);
+  await expectSoundData();
 });
 
 it('brings a deleted login back, unless its address has a new owner', async () => {
@@ -126,7 +117,7 @@ it('brings a deleted login back, unless its address has a new owner', async () =
     1,
   );
   expect((await newOwner.call('getMe')).displayName).toBe('New Jo');
-  expect(await inconsistencies()).toEqual([]);
+  await expectSoundData();
 });
 
 it('leaves a database alone that holds data from elsewhere', async () => {
