@@ -1,5 +1,6 @@
 import {useRead, type Read} from './api/useRead';
 import {useWrite, type Write} from './api/useWrite';
+import {inPassing} from './events';
 
 export function useLinkStatus(id: string): Read<'getLink'> {
   // It may have been replaced on another device.
@@ -11,7 +12,7 @@ export function useCreateLink(
   {replace} = {replace: false},
 ): Write<'createLink'> {
   return useWrite('createLink', () => ({params: {id}, body: {replace}}), {
-    refreshes: ['getLink', 'getEvent'],
+    refreshes: ['getLink'],
   });
 }
 
@@ -22,7 +23,7 @@ export function useTurnOffLink(id: string): Write<'turnOffLink'> {
 }
 
 export function useLinkPreview(code: string): Read<'previewLink'> {
-  return useRead('previewLink', {params: {code}}, {meta: {fleeting: true}});
+  return useRead('previewLink', {params: {code}}, inPassing);
 }
 
 export function useOpenLink(): Write<'openLink', string> {

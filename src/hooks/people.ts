@@ -1,7 +1,7 @@
 import type {Input, Person} from '@turnout/contract';
 import {usePages, type Pages} from './api/usePages';
 import {useRead, type Read} from './api/useRead';
-import {useWrite, type Write} from './api/useWrite';
+import {refreshReads, useWrite, type Write} from './api/useWrite';
 import {inPassing} from './events';
 
 export function usePersonCard(id: string): Read<'getPerson'> {
@@ -12,8 +12,23 @@ export function useBlockedPeople(): Pages<Person> {
   return usePages('listBlocked', {query: {}});
 }
 
-export function useBlock(id: string, onSuccess: () => void): Write<'block'> {
-  return useWrite('block', () => ({params: {id}}), {onSuccess});
+/**
+ * A block can take away the very screen that its sheets lie on, which iOS cannot
+ * do under two modals. So only the card is refreshed until `finish` is called.
+ */
+export function useBlock(id: string): Write<'block'> & {finish(): void} {
+  const block = useWrite('block', () => ({params: {id}}), {
+    refreshes: ['getPerson'],
+  });
+  return {
+    ...block,
+    finish() {
+      if (!block.isIdle) {
+        block.reset();
+        void refreshReads();
+      }
+    },
+  };
 }
 
 export function useUnblock(

@@ -1,4 +1,5 @@
 import {
+  findFocusedRoute,
   getActionFromState,
   getStateFromPath,
   type NavigationAction,
@@ -14,10 +15,16 @@ function actionFor(path: string): NavigationAction | undefined {
   return state && getActionFromState(state, memberLinks.config);
 }
 
+function inviteCodeIn(path: string): string | null {
+  const state = getStateFromPath(path, memberLinks.config);
+  const {name, params = {}} = (state && findFocusedRoute(state)) ?? {};
+  return name === 'InviteLink' && 'code' in params ? String(params.code) : null;
+}
+
 function keep(link: string | null): void {
   const path = link?.replace(/^(turnout:\/|https?:\/\/[^/]+)/, '');
   if (path && path !== '/' && actionFor(path)) {
-    setPendingLink(path);
+    setPendingLink(path, inviteCodeIn(path));
   }
 }
 
@@ -36,12 +43,15 @@ export function useKeepIncomingLinks(): void {
 export function useOpenPendingLink(
   dispatch: ((action: NavigationAction) => void) | null,
 ): void {
-  const path = usePendingLink(link => link.path);
+  const link = usePendingLink();
   useEffect(() => {
-    const action = path && actionFor(path);
+    const action = link.path && actionFor(link.path);
     if (dispatch && action) {
-      setPendingLink(null);
+      // An invite link's own screen lets go of it.
+      if (link.inviteCode === null) {
+        setPendingLink(null);
+      }
       dispatch(action);
     }
-  }, [dispatch, path]);
+  }, [dispatch, link]);
 }

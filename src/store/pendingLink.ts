@@ -1,11 +1,28 @@
 import {createStoredStore} from './deviceStorage';
 
-/** The in-app path of a link that waits for its reader to be signed in. */
-export const usePendingLink = createStoredStore<{path: string | null}>(
-  'pendingLink',
-  {path: null},
-);
+interface PendingLink {
+  /** Within the app. */
+  path: string | null;
+  /** Set for an invite link, which waits on until the server has answered it. */
+  inviteCode: string | null;
+}
 
-export function setPendingLink(path: string | null): void {
-  usePendingLink.setState({path});
+/** A link that waits for its reader to be signed in. */
+export const usePendingLink = createStoredStore<PendingLink>('pendingLink', {
+  path: null,
+  inviteCode: null,
+});
+
+export function setPendingLink(
+  path: string | null,
+  inviteCode: string | null = null,
+): void {
+  usePendingLink.setState({path, inviteCode});
+}
+
+/** Lets go of an invite link, unless a newer link has taken its place. */
+export function forgetInviteLink(code: string): void {
+  if (usePendingLink.getState().inviteCode === code) {
+    setPendingLink(null);
+  }
 }

@@ -1,14 +1,13 @@
 import * as z from 'zod';
-import {limits} from '../limits';
 import {idSchema, listOf, pageQuerySchema} from '../schemas/common';
 import {pastGameSchema} from '../schemas/invitations';
 import {
   candidateSchema,
+  nameSearchSchema,
   personCardSchema,
   personSchema,
   reportSchema,
 } from '../schemas/people';
-import {singleLine} from '../schemas/text';
 import {byId, type EndpointGroup} from './Endpoint';
 
 const forEvent = z.object({eventId: idSchema.optional()});
@@ -18,9 +17,7 @@ export const peopleEndpoints = {
     method: 'GET',
     path: '/users',
     summary: 'Search by display name, blind to case and accents',
-    query: forEvent.extend({
-      q: singleLine(limits.nameSearch, 'display_name_length'),
-    }),
+    query: forEvent.extend({q: nameSearchSchema}),
     response: listOf(candidateSchema),
   },
   listTeammates: {

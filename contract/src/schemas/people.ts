@@ -3,7 +3,7 @@ import {limits} from '../limits';
 import {avatarIdSchema} from './accounts';
 import {countSchema, idSchema} from './common';
 import {trophySchema} from './progress';
-import {multiLine} from './text';
+import {multiLine, singleLine} from './text';
 
 /** All that one user sees of another. */
 export const personSchema = z.object({
@@ -20,6 +20,11 @@ export const personCardSchema = personSchema.extend({
   blocked: z.boolean().describe('Whether the reader has blocked them.'),
 });
 export type PersonCard = z.infer<typeof personCardSchema>;
+
+export const nameSearchSchema = singleLine(
+  limits.nameSearch,
+  'display_name_length',
+);
 
 export const candidateSchema = personSchema.extend({
   gamesTogether: countSchema,

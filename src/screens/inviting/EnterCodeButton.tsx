@@ -5,9 +5,18 @@ import {Button, type ButtonProps} from '../../components/buttons/Button';
 import {TicketIcon} from '../../components/icons/icons';
 import {EnterCodeSheet} from './EnterCodeSheet';
 
-export function EnterCodeButton(
-  look: Pick<ButtonProps, 'size' | 'variant' | 'className'>,
-): ReactElement {
+interface EnterCodeButtonProps extends Pick<
+  ButtonProps,
+  'size' | 'variant' | 'className'
+> {
+  /** In place of opening the event over the current screen. */
+  onOpened?(eventId: string): void;
+}
+
+export function EnterCodeButton({
+  onOpened,
+  ...look
+}: EnterCodeButtonProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [isOpen, setOpen] = useState(false);
@@ -25,7 +34,9 @@ export function EnterCodeButton(
       <EnterCodeSheet
         open={isOpen}
         onClose={() => setOpen(false)}
-        onOpened={eventId => navigation.navigate('Event', {eventId})}
+        onOpened={
+          onOpened ?? (eventId => navigation.navigate('Event', {eventId}))
+        }
       />
     </>
   );

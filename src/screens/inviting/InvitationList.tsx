@@ -7,6 +7,7 @@ import {useMyInvitations} from '../../hooks/invitations';
 import {ActivityCard} from '../activities/ActivityCard';
 import {PagedList} from '../shared/PagedList';
 import {intoCards, type InvitedDates} from './incoming/cards';
+import {ClashWarning} from './incoming/ClashWarning';
 import {SeriesReply} from './incoming/SeriesReply';
 import {SingleReply} from './incoming/SingleReply';
 
@@ -39,6 +40,7 @@ function InvitationCard({dates}: {dates: InvitedDates}): ReactElement {
   return (
     <ActivityCard event={first.event}>
       <View className="gap-3 pb-1.5 pt-2">
+        <ClashWarning events={dates.map(({event}) => event)} />
         {dates.length > 1 ? (
           <SeriesReply dates={dates} />
         ) : (

@@ -1,6 +1,33 @@
 import type {ReactElement} from 'react';
-import {StackScreen} from '../../components/layout/StackScreen';
+import {useTranslation} from 'react-i18next';
+import {useEvent} from '../../hooks/events';
+import {useEarlierEvent} from '../../hooks/inviting';
+import {useMe} from '../../hooks/useMe';
+import type {ScreenProps} from '../../navigation/routes';
+import {PendingScreen} from '../shared/PendingScreen';
+import {InviteViews} from './InviteViews';
+import {without} from './picking/selection';
 
-export function InviteScreen(): ReactElement {
-  return <StackScreen title="Invite">{null}</StackScreen>;
+export function InviteScreen(screen: ScreenProps<'Invite'>): ReactElement {
+  const {t} = useTranslation();
+  const me = useMe();
+  const {eventId, playersOf} = screen.route.params;
+  const read = useEvent(eventId);
+  const earlier = useEarlierEvent(playersOf);
+  const awaitsPlayers = earlier.isLoading && !earlier.isFetched;
+
+  if (!read.data || read.error?.code === 'not_found' || awaitsPlayers) {
+    return <PendingScreen title={t('inviting.title')} read={read} />;
+  }
+  return (
+    <InviteViews
+      key={eventId}
+      event={read.data}
+      preselected={without(earlier.data?.attendees ?? [], [
+        me,
+        ...read.data.attendees,
+      ])}
+      {...screen}
+    />
+  );
 }

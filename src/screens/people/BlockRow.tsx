@@ -19,10 +19,11 @@ export function BlockRow({person, isBlocked}: BlockRowProps): ReactElement {
   const isOffline = useIsOffline();
   const [isAsking, setAsking] = useState(false);
   const name = person.displayName;
-  const block = useBlock(person.id, () => {
+  const block = useBlock(person.id);
+  const onSuccess = (): void => {
     setAsking(false);
     showToast({title: t('people.block.done', {name})});
-  });
+  };
 
   return (
     <>
@@ -44,8 +45,9 @@ export function BlockRow({person, isBlocked}: BlockRowProps): ReactElement {
         message={t('people.block.message')}
         confirmLabel={t('people.block.action')}
         write={block}
-        onConfirm={block.mutate}
-        onClose={() => setAsking(false)}
+        onConfirm={() => block.mutate(undefined, {onSuccess})}
+        onClose={() => setAsking(block.isPending)}
+        onClosed={block.finish}
       />
     </>
   );

@@ -11,13 +11,12 @@ import {View} from 'react-native';
 import {Glow} from '../../components/artwork/Glow';
 import {TrophyCup} from '../../components/artwork/TrophyCup';
 import {Card} from '../../components/content/Card';
-import {Notice} from '../../components/feedback/Notice';
 import {Skeleton} from '../../components/feedback/Skeleton';
 import {Avatar} from '../../components/people/Avatar';
 import {Text} from '../../components/Text';
 import type {Read} from '../../hooks/api/useRead';
 import {useMe} from '../../hooks/useMe';
-import {problemText} from '../../utils/problemText';
+import {RetryNotice} from '../shared/RetryNotice';
 
 interface PersonSummaryProps {
   person: Person;
@@ -56,8 +55,6 @@ export function PersonSummary({
 function Trophies({
   card: {data, error, refetch},
 }: Pick<PersonSummaryProps, 'card'>): ReactElement {
-  const {t} = useTranslation();
-
   if (data) {
     return (
       <View className="flex-row flex-wrap justify-around gap-1 rounded-field bg-page py-3">
@@ -68,11 +65,7 @@ function Trophies({
     );
   }
   return error ? (
-    <Notice
-      tone="error"
-      message={problemText(error)}
-      action={{label: t('common.retry'), onPress: refetch}}
-    />
+    <RetryNotice error={error} onRetry={refetch} />
   ) : (
     <Skeleton className="h-[116px] rounded-field" />
   );

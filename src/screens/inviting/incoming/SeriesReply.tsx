@@ -1,16 +1,14 @@
 import {isFull} from '@turnout/contract';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {TextLink} from '../../../components/buttons/TextLink';
 import {showToast} from '../../../components/feedback/showToast';
 import {useAnswerAll} from '../../../hooks/invitations';
+import {FoldedRows} from '../FoldedRows';
 import type {InvitedDates} from './cards';
 import {DateReply} from './DateReply';
 import {InvitedBy} from './InvitedBy';
 import {ReplyButtons, type Reply} from './ReplyButtons';
-
-const DATES_AT_FIRST = 3;
 
 function useSeriesReply(dates: InvitedDates): Reply {
   const {t} = useTranslation();
@@ -53,9 +51,6 @@ function useSeriesReply(dates: InvitedDates): Reply {
 
 export function SeriesReply({dates}: {dates: InvitedDates}): ReactElement {
   const {t} = useTranslation();
-  const [showsAll, setShowsAll] = useState(false);
-  // The link to the rest takes as much room as one more date would.
-  const isFolded = !showsAll && dates.length > DATES_AT_FIRST + 1;
 
   return (
     <>
@@ -64,16 +59,11 @@ export function SeriesReply({dates}: {dates: InvitedDates}): ReactElement {
         note={t('inviting.series.dates', {count: dates.length})}
       />
       <View className="gap-1.5">
-        {(isFolded ? dates.slice(0, DATES_AT_FIRST) : dates).map(date => (
-          <DateReply key={date.id} invitation={date} />
-        ))}
-        {isFolded && (
-          <TextLink
-            className="-my-1.5"
-            label={t('inviting.series.showAll', {count: dates.length})}
-            onPress={() => setShowsAll(true)}
-          />
-        )}
+        <FoldedRows shownAtFirst={3}>
+          {dates.map(date => (
+            <DateReply key={date.id} invitation={date} />
+          ))}
+        </FoldedRows>
       </View>
       <ReplyButtons {...useSeriesReply(dates)} />
     </>

@@ -1,0 +1,90 @@
+import {keepPreviousData} from '@tanstack/react-query';
+import {
+  limits,
+  nameSearchSchema,
+  type ApiError,
+  type Candidate,
+  type Input,
+  type SentInvitation,
+} from '@turnout/contract';
+import {useEffect} from 'react';
+import {useDebounce} from 'use-debounce';
+import {usePages, type Pages} from './api/usePages';
+import {useRead, type Read} from './api/useRead';
+import {useWrite, type Write} from './api/useWrite';
+import {inPassing} from './events';
+
+const TYPING_PAUSE_MS = 250;
+
+export function useTeammates(eventId: string): Read<'listTeammates'> {
+  return useRead('listTeammates', {query: {eventId}});
+}
+
+export function usePastGames(): Read<'listPastGames'> {
+  return useRead('listPastGames', {});
+}
+
+/** The event that is being played again, if any. */
+export function useEarlierEvent(id = ''): Read<'getEvent'> {
+  return useRead('getEvent', {params: {id}}, {enabled: id !== ''});
+}
+
+export interface NameSearch {
+  /** The latest answer, which is to earlier text while `isSearching`. */
+  found: Candidate[];
+  isSearching: boolean;
+  error: ApiError | null;
+  retry(): unknown;
+}
+
+export function useNameSearch(eventId: string, typed: string): NameSearch {
+  const wanted = nameSearchSchema.safeParse(typed).data ?? '';
+  const [q] = useDebounce(wanted, TYPING_PAUSE_MS);
+  const search = useRead(
+    'searchPeople',
+    {query: {eventId, q}},
+    {...inPassing, enabled: q !== '', placeholderData: keepPreviousData},
+  );
+  const retry = search.refetch;
+  if (wanted === '') {
+    return {found: [], isSearching: false, error: null, retry};
+  }
+
+  const isSearching =
+    q !== wanted || search.isPending || search.isPlaceholderData;
+  const error = isSearching ? null : search.error;
+  return {found: search.data?.items ?? [], isSearching, error, retry};
+}
+
+type InviteRequest = Input<'invite'>['body'];
+
+export function useInvite(id: string): Write<'invite', InviteRequest> {
+  return useWrite('invite', (body: InviteRequest) => ({params: {id}, body}));
+}
+
+/** Loads every page, since the answers are counted and grouped. */
+export function useAnswers(id: string): Pages<SentInvitation> {
+  const answers = usePages('listAnswers', {
+    params: {id},
+    query: {limit: limits.pageSize.max},
+  });
+  const {data, hasNextPage, isFetching, isError, fetchNextPage} = answers;
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) {
+      void fetchNextPage();
+    }
+  }, [data, hasNextPage, isFetching, isError, fetchNextPage]);
+  return answers;
+}
+
+export function useNudge(id: string): Write<'nudgeInvitation'> {
+  return useWrite('nudgeInvitation', () => ({params: {id}}), {
+    refreshes: ['listAnswers'],
+  });
+}
+
+export function useTakeBack(): Write<'takeBackInvitation', string> {
+  return useWrite('takeBackInvitation', (id: string) => ({params: {id}}), {
+    refreshes: ['listAnswers', 'listTeammates', 'searchPeople'],
+  });
+}
