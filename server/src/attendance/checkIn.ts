@@ -13,7 +13,8 @@ export async function checkIn(
     .innerJoin('events', 'events.id', 'eventId')
     .select(['title', 'start', 'durationMin'])
     .where('userId', '=', userId)
-    .where('state', '=', 'checked_in')
+    // An event may have been ended since `now` was read, or by a faster clock.
+    .where(eb => eb('state', '=', 'checked_in').or('checkOutAt', '>', now))
     .where('eventId', '<>', event.id)
     .execute();
   const state = event.standing.registration;
