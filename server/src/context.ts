@@ -1,5 +1,5 @@
 import type {FastifyBaseLogger} from 'fastify';
-import type {Pool} from 'pg';
+import {DatabaseError, type Pool} from 'pg';
 import type {Db} from './db/connection';
 import type {Attempts} from './http/attempts';
 import type {Settings} from './settings';
@@ -41,19 +41,33 @@ export function openContext({clock, ...resources}: Resources): Context {
   return {...resources, now: clock.now(), afterCommit: effect => effect()};
 }
 
+const deadlockDetected = '40P01';
+
 /**
  * Locks are taken in one order, or they deadlock: the acting user's turn, the
- * venue, events by id, then users by id.
+ * venue, events by id, then users by id. Cascades and operators keep no order,
+ * so a transaction that deadlocks all the same is tried again.
  */
 export async function inTransaction<Outer extends Context, Result>(
   context: Outer,
   work: (context: Outer) => Promise<Result>,
+  retries = 2,
 ): Promise<Result> {
   const effects: (() => void)[] = [];
   const afterCommit = (effect: () => void): void => void effects.push(effect);
-  const result = await context.db
-    .transaction()
-    .execute(db => work({...context, db, afterCommit}));
-  effects.forEach(effect => effect());
-  return result;
+  try {
+    const result = await context.db
+      .transaction()
+      .execute(db => work({...context, db, afterCommit}));
+    effects.forEach(effect => effect());
+    return result;
+  } catch (err) {
+    const isDeadlock =
+      err instanceof DatabaseError && err.code === deadlockDetected;
+    if (!isDeadlock || retries === 0) {
+      throw err;
+    }
+    context.log.warn({err}, 'trying again after a deadlock');
+    return inTransaction(context, work, retries - 1);
+  }
 }

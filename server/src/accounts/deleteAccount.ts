@@ -23,8 +23,12 @@ async function lockTiedEvents({db, userId}: UserContext): Promise<TiedEvent[]> {
     .selectFrom('events')
     .select('id as eventId')
     .where('hostUserId', '=', userId);
+  const invited = db
+    .selectFrom('invitations')
+    .select('eventId')
+    .where(eb => eb.or({fromUserId: userId, toUserId: userId}));
   const events = await lockEvents(
-    selectEvents(db).where('events.id', 'in', joined.union(hosted)),
+    selectEvents(db).where('events.id', 'in', joined.union([hosted, invited])),
   );
 
   const seats = await joined.where('state', 'in', seatStates).execute();
@@ -59,6 +63,10 @@ export async function deleteAccount(
   const {db, userId, now} = context;
   await requirePassword(context, body.password);
 
+  // Deletions take turns, as two people's reach the rows they share from both ends.
+  await sql`select pg_advisory_xact_lock(hashtext('account deletion'))`.execute(
+    db,
+  );
   const tied = await lockTiedEvents(context);
   const calledOff = tied.filter(
     event => event.hostUserId === userId && phaseOf(event, now) === 'upcoming',
