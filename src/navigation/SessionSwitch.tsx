@@ -1,5 +1,6 @@
 import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {useEffect, useState, type ReactElement} from 'react';
+import {useClearAlertsWhenSignedOut} from '../hooks/account/exit';
 import {usePendingLink} from '../store/pendingLink';
 import {persistenceFor, queryClient} from '../store/queryCache';
 import {useSession} from '../store/session';
@@ -10,6 +11,7 @@ import {MemberGate} from './MemberGate';
 function Session(): ReactElement {
   const token = useSession(session => session.token);
   useKeepIncomingLinks();
+  useClearAlertsWhenSignedOut();
 
   return (
     <PersistQueryClientProvider

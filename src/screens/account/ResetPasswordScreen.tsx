@@ -1,6 +1,13 @@
-import type {ReactElement} from 'react';
-import {StackScreen} from '../../components/layout/StackScreen';
+import {useState, type ReactElement} from 'react';
+import {NewPasswordStep} from './guest/NewPasswordStep';
+import {RequestCodeStep} from './guest/RequestCodeStep';
 
 export function ResetPasswordScreen(): ReactElement {
-  return <StackScreen title="ResetPassword">{null}</StackScreen>;
+  const [sentTo, setSentTo] = useState<string | null>(null);
+
+  return sentTo ? (
+    <NewPasswordStep email={sentTo} onWrongAddress={() => setSentTo(null)} />
+  ) : (
+    <RequestCodeStep onSent={setSentTo} />
+  );
 }

@@ -1,6 +1,54 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {signInSchema} from '@turnout/contract';
 import type {ReactElement} from 'react';
-import {StackScreen} from '../../components/layout/StackScreen';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {TextLink} from '../../components/buttons/TextLink';
+import {useSignIn} from '../../hooks/account/entry';
+import type {GuestScreenProps} from '../../navigation/routes';
+import {PendingInviteCard} from '../inviting/PendingInviteCard';
+import {SubmitButton} from '../shared/SubmitButton';
+import {useSubmit} from '../shared/useSubmit';
+import {CredentialFields} from './guest/CredentialFields';
+import {GuestFrame} from './guest/GuestFrame';
+import {OtherWayIn} from './guest/OtherWayIn';
 
-export function SignInScreen(): ReactElement {
-  return <StackScreen title="SignIn">{null}</StackScreen>;
+export function SignInScreen({
+  navigation,
+}: GuestScreenProps<'SignIn'>): ReactElement {
+  const {t} = useTranslation();
+  const form = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: {email: '', password: ''},
+  });
+  const submit = useSubmit(form, useSignIn());
+
+  return (
+    <GuestFrame
+      title={t('account.signIn.title')}
+      subtitle={t('account.signIn.subtitle')}
+      footer={
+        <>
+          <SubmitButton submit={submit} label={t('account.signIn.submit')} />
+          <OtherWayIn
+            question={t('account.signIn.newHere')}
+            label={t('account.signIn.toSignUp')}
+            onPress={() => navigation.navigate('SignUp')}
+          />
+        </>
+      }>
+      <PendingInviteCard />
+      <CredentialFields
+        form={form}
+        passwordKind="current"
+        onSubmit={submit.send}
+      />
+      <TextLink
+        role="link"
+        className="-mt-8 self-end"
+        label={t('account.signIn.forgot')}
+        onPress={() => navigation.navigate('ResetPassword')}
+      />
+    </GuestFrame>
+  );
 }

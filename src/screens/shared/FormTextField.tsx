@@ -8,10 +8,10 @@ import {
 import {TextField, type TextFieldProps} from '../../components/forms/TextField';
 import {fieldErrorText} from '../../utils/problemText';
 
-interface FormTextFieldProps<Values extends FieldValues, Parsed> extends Omit<
-  TextFieldProps,
-  'value'
-> {
+export interface FormTextFieldProps<
+  Values extends FieldValues,
+  Parsed,
+> extends Omit<TextFieldProps, 'value'> {
   control: Control<Values, unknown, Parsed>;
   name: Path<Values>;
 }
