@@ -17,6 +17,7 @@ import {PlayAgainScreen} from '../screens/hosting/PlayAgainScreen';
 import {InviteLinkScreen} from '../screens/inviting/InviteLinkScreen';
 import {InviteScreen} from '../screens/inviting/InviteScreen';
 import {BlockedPeopleScreen} from '../screens/people/BlockedPeopleScreen';
+import {MilestoneCelebrations} from '../screens/progress/celebration/MilestoneCelebrations';
 import {PointHistoryScreen} from '../screens/progress/PointHistoryScreen';
 import {TrophiesScreen} from '../screens/progress/TrophiesScreen';
 import {VenueScreen} from '../screens/venue/VenueScreen';
@@ -71,6 +72,7 @@ export function MemberNavigator(): ReactElement {
         <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </Stack.Navigator>
+      <MilestoneCelebrations />
     </NavigationContainer>
   );
 }

@@ -31,6 +31,11 @@ export function formatInstant(
   return formatter.format(new Date(instant));
 }
 
+/** 12 May 2027, for what happened to the reader rather than at a venue. */
+export function formatDate(instant: Instant): string {
+  return formatInstant(instant, deviceTimeZone(), {dateStyle: 'medium'});
+}
+
 /** 18:00 */
 export function formatTime(instant: Instant, timeZone: string): string {
   return formatInstant(instant, timeZone, {timeStyle: 'short'});

@@ -30,3 +30,8 @@ export function trophiesCrossed(
     .flatMap(kind => trophyTiers.map(tier => ({kind, tier})))
     .filter(slot => reaches(after, slot) && !reaches(before, slot));
 }
+
+/** The tier that these points lead to next; none once Gold is reached. */
+export function nextTier(points: number): TrophyTier | undefined {
+  return trophyTiers.find(tier => points < trophyThresholds[tier]);
+}

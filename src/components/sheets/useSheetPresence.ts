@@ -6,6 +6,12 @@ export const SHEET_EXIT_MS = 200;
 
 // iOS drops a modal that opens while another is closing, so a sheet waits its turn.
 const useLeavingCount = create<number>(() => 0);
+const usePresentCount = create<number>(() => 0);
+
+/** For a sheet that opens unasked, and so must not interrupt another. */
+export function useIsAnySheetPresent(): boolean {
+  return usePresentCount(count => count > 0);
+}
 
 /** Whether a sheet is on screen, which lasts until it has slid away. */
 export function useSheetPresence(
@@ -37,7 +43,16 @@ export function useSheetPresence(
     }
   }, [open, leavingCount]);
 
-  useEffect(() => (isPresent ? () => reportClosed() : undefined), [isPresent]);
+  useEffect(() => {
+    if (!isPresent) {
+      return undefined;
+    }
+    usePresentCount.setState(count => count + 1);
+    return () => {
+      usePresentCount.setState(count => count - 1);
+      reportClosed();
+    };
+  }, [isPresent]);
 
   return isPresent;
 }
