@@ -1,8 +1,9 @@
 // Makes the JavaScript half of both release builds, as Gradle and Xcode would,
 // so that it can be checked with Node alone.
 const {execFile} = require('node:child_process');
-const {mkdir, stat} = require('node:fs/promises');
+const {mkdir, readFile, stat} = require('node:fs/promises');
 const {availableParallelism} = require('node:os');
+const path = require('node:path');
 const {promisify} = require('node:util');
 
 const run = promisify(execFile);
@@ -30,6 +31,22 @@ async function bundle(platform) {
     `--sourcemap-output=${OUTPUT}/${platform}.bundle.map`,
     `--assets-dest=${OUTPUT}/${platform}-assets`,
   ]);
+  await checkSources(platform);
+}
+
+async function checkSources(platform) {
+  const {sources} = JSON.parse(
+    await readFile(`${OUTPUT}/${platform}.bundle.map`, 'utf8'),
+  );
+  if (!sources.includes(path.resolve('App.tsx'))) {
+    throw new Error(`The ${platform} bundle does not hold App.tsx.`);
+  }
+  const fromDev = sources.filter(source =>
+    source.startsWith(path.resolve('dev') + path.sep),
+  );
+  if (fromDev.length > 0) {
+    throw new Error(`The ${platform} bundle holds ${fromDev.join(', ')}.`);
+  }
 }
 
 async function compile(platform) {
