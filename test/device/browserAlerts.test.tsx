@@ -1,18 +1,9 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {ToastHost} from '../../src/components/feedback/ToastHost';
 import {createBrowserAlerts} from '../../src/device/browser/browserAlerts';
+import {reminderIn} from '../support/reminders';
 
 const MINUTE = 60_000;
-const notice = {
-  id: 'n1',
-  title: 'Futsal',
-  body: 'Check-in is open',
-  path: '/events/1',
-};
-const reminderIn = (minutes: number) => ({
-  ...notice,
-  at: new Date(Date.now() + minutes * MINUTE),
-});
 const wait = (minutes: number) =>
   act(() => jest.advanceTimersByTime(minutes * MINUTE));
 

@@ -6,20 +6,9 @@ import {
   showNotification,
 } from '../../../src/device/phone/phoneAlerts';
 import {nativeModules} from '../../support/phone/nativeModules';
+import {notice, reminderIn} from '../../support/reminders';
 
 const system = nativeModules.NotifeeApiModule;
-const notice = {
-  id: 'n1',
-  title: 'Futsal',
-  body: 'Check-in is open',
-  path: '/events/1',
-};
-
-const reminderIn = (minutes: number) => ({
-  ...notice,
-  id: `in-${minutes}`,
-  at: new Date(Date.now() + minutes * 60_000),
-});
 const scheduledIds = () =>
   system.createTriggerNotification.mock.calls.map(([{id}]) => id);
 const send = (type: EventType, path: string) =>
