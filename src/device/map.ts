@@ -45,6 +45,8 @@ export interface MapViewProps {
   initialCamera: MapCamera;
   /** The centre, the bounds and the map's credit all keep inside it. */
   padding: MapPadding;
+  /** How far up a browser's map shows its credit, if not just above the padding. */
+  creditLift?: number;
   markers: readonly MapMarker[];
   /** Called once the map is ready, and again whenever it comes to rest. */
   onSettle(bounds: Bounds, camera: MapCamera): void;

@@ -29,6 +29,7 @@ export function LocateButton({
       {source === 'device' ? (
         <IconButton
           variant="floating"
+          className="border border-card-edge"
           icon={LocateIcon}
           label={t('map.location.locate')}
           aria-busy={isPending}

@@ -69,6 +69,7 @@ export function MapWithList({
           {...mapProps}
           label={t('map.label')}
           padding={{top: BEHIND_HEADER + FILTER_BAR_HEIGHT, bottom: resting}}
+          creditLift={resting - uncovered}
           markers={
             origin.source === 'device'
               ? [...pins, ownMarker(origin, pins, zoom)]

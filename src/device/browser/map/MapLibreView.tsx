@@ -15,7 +15,7 @@ import {useMapLibre} from './useMapLibre';
 
 export function createMapLibreView(styles: MapStyles): MapView {
   return function MapLibreView(props: MapViewProps): ReactNode {
-    const {ref, markers, padding} = props;
+    const {ref, markers, padding, creditLift = padding.bottom} = props;
     const container = useRef<HTMLDivElement>(null);
     const style = styles[useThemeName()];
     const {map, pinLayer} = useMapLibre(container, style, props);
@@ -33,8 +33,8 @@ export function createMapLibreView(styles: MapStyles): MapView {
     }, [map, destination]);
 
     useEffect(() => {
-      container.current?.style.setProperty('--covered', `${padding.bottom}px`);
-    }, [padding.bottom]);
+      container.current?.style.setProperty('--covered', `${creditLift}px`);
+    }, [creditLift]);
 
     return (
       <>

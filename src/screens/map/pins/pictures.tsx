@@ -14,8 +14,8 @@ import {formatNumber} from '../../../utils/format';
 export function VenuePin(): ReactElement {
   return (
     <View className="h-touch w-touch items-center justify-center">
-      <View className="rounded-full bg-card p-1.5" style={shadows.pin}>
-        <Icon icon={PinIcon} size={16} color="quiet" />
+      <View className="rounded-full bg-snow p-1.5" style={shadows.pin}>
+        <Icon icon={PinIcon} size={16} color="night" />
       </View>
     </View>
   );
@@ -36,7 +36,7 @@ export function EventPin({
 
   return (
     <View className="h-[52px] w-[52px] items-center justify-center">
-      <View className="rounded-full bg-card p-[3px]" style={shadows.pin}>
+      <View className="rounded-full bg-snow p-[3px]" style={shadows.pin}>
         <View className={isFinished ? 'opacity-50' : ''}>
           <IconTile
             round
