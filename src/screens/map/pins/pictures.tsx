@@ -14,8 +14,10 @@ import {formatNumber} from '../../../utils/format';
 export function VenuePin(): ReactElement {
   return (
     <View className="h-touch w-touch items-center justify-center">
-      <View className="rounded-full bg-snow p-1.5" style={shadows.pin}>
-        <Icon icon={PinIcon} size={16} color="night" />
+      <View
+        className="rounded-full border-2 border-snow/40 bg-card p-1"
+        style={shadows.pin}>
+        <Icon icon={PinIcon} size={16} color="quiet" />
       </View>
     </View>
   );
