@@ -72,7 +72,10 @@ export function createHttpApi({serverUrl, onResponse}: HttpApiOptions): Api {
         onResponse?.(response);
         return schema && response.data;
       } catch (error) {
-        throw isAxiosError(error) ? toApiError(error) : error;
+        // A read that its caller dropped says nothing about the server.
+        throw isAxiosError(error) && !signal?.aborted
+          ? toApiError(error)
+          : error;
       }
     },
   };
