@@ -12,10 +12,11 @@ import {QrCode} from './QrCode';
 interface QrButtonProps {
   event: EventSummary;
   link: Link;
+  size: number;
 }
 
 /** A small QR code, which opens large enough to hold up to a team. */
-export function QrButton({event, link}: QrButtonProps): ReactElement {
+export function QrButton({event, link, size}: QrButtonProps): ReactElement {
   const {t} = useTranslation();
   const [isOpen, setOpen] = useState(false);
 
@@ -25,7 +26,7 @@ export function QrButton({event, link}: QrButtonProps): ReactElement {
         aria-label={t('inviting.link.enlarge')}
         className="rounded-field"
         onPress={() => setOpen(true)}>
-        <QrCode url={link.url} size={100} />
+        <QrCode url={link.url} size={size} />
       </Tappable>
       <Sheet
         open={isOpen}

@@ -26,18 +26,15 @@ export function Teammates({teammates, draft}: TeammatesProps): ReactElement {
   }
 
   const settled = people.filter(person => !draft.canTake(person));
-  const games = (pastGames.data?.items ?? []).map(game => ({
-    ...game,
-    players: without(game.players, settled),
-  }));
-  const lastPlayers = games[0]?.players ?? [];
-  const offered = games.filter(({players}) => players.length > 0);
-  const selectLast = {
-    label: t('inviting.pick.selectLastGame', {count: lastPlayers.length}),
-    onPress: () => draft.toggle(lastPlayers),
-  };
+  const games = (pastGames.data?.items ?? [])
+    .map(game => ({
+      ...game,
+      players: without(game.players, settled),
+    }))
+    .filter(({players}) => players.length > 0);
+  const unasked = people.filter(({standing}) => standing === null);
 
-  if (people.length === 0 && offered.length === 0) {
+  if (people.length === 0 && games.length === 0) {
     return (
       <EmptyState
         illustration="invitations"
@@ -48,19 +45,20 @@ export function Teammates({teammates, draft}: TeammatesProps): ReactElement {
   }
   return (
     <>
-      <SectionHeader
-        title={t('inviting.pick.teammates')}
-        action={lastPlayers.every(draft.has) ? undefined : selectLast}
-        className="-my-2 min-h-touch"
-      />
-      {offered.length > 0 && (
+      <SectionHeader title={t('inviting.pick.teammates')} className="mt-1" />
+      {games.length > 0 && (
         <SideScroller label={t('inviting.pick.games')}>
-          {offered.map(game => (
+          {games.map(game => (
             <GameChip key={game.id} game={game} draft={draft} />
           ))}
         </SideScroller>
       )}
-      {people.length > 0 && <CandidateList people={people} draft={draft} />}
+      {people.length > 0 && (
+        <CandidateList
+          people={[...unasked, ...without(people, unasked)]}
+          draft={draft}
+        />
+      )}
     </>
   );
 }
