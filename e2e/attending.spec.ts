@@ -107,6 +107,7 @@ test('My activities checks in, checks out early and lists the points under Past'
   await expect(page).toHaveURL(/show=past/);
   await page.reload();
   await expect(page.getByText('+20 Play')).toBeVisible();
+  await moveClock(at('13:00'));
   await expect(button(page, 'Play again')).toBeVisible();
 });
 

@@ -3,9 +3,14 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SegmentedControl} from '../../components/forms/SegmentedControl';
+import {Text} from '../../components/Text';
+import {useMyInvitations} from '../../hooks/invitations';
+import {ConfirmAddressNotice} from '../account/ConfirmAddressNotice';
 import {CheckOutButton} from '../event/actions/CheckOutButton';
 import {LiveCard} from '../event/parts/LiveCard';
 import {useOpenEvent} from '../event/useOpenEvent';
+import {EnterCodeButton} from '../inviting/EnterCodeButton';
+import {intoCards} from '../inviting/incoming/cards';
 
 export const listNames = ['upcoming', 'invitations', 'past'] as const;
 type ListName = (typeof listNames)[number];
@@ -23,7 +28,7 @@ export function ActivitiesHeader({
 }: ActivitiesHeaderProps): ReactElement {
   const {t} = useTranslation();
   const openEvent = useOpenEvent();
-  const invitationCount = 0;
+  const invitationCount = intoCards(useMyInvitations().data ?? []).length;
 
   return (
     <View className="gap-3">
@@ -42,6 +47,7 @@ export function ActivitiesHeader({
           />
         </LiveCard>
       ))}
+      <ConfirmAddressNotice />
       <SegmentedControl
         label={t('activities.lists')}
         options={listNames.map(value => ({
@@ -51,6 +57,14 @@ export function ActivitiesHeader({
         value={shown}
         onChange={onShow}
       />
+      {shown === 'invitations' && (
+        <View className="-my-1 flex-row items-center gap-3 pl-1">
+          <Text tone="quiet" className="flex-1">
+            {t('activities.haveCode')}
+          </Text>
+          <EnterCodeButton />
+        </View>
+      )}
     </View>
   );
 }

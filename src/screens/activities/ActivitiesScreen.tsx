@@ -8,6 +8,7 @@ import {useAwaitPayout} from '../../hooks/attendance';
 import {useMe} from '../../hooks/useMe';
 import type {TabScreenProps} from '../../navigation/routes';
 import {Cheer} from '../event/parts/Cheer';
+import {InvitationList} from '../inviting/InvitationList';
 import {TabScreen} from '../shared/TabScreen';
 import {ActivitiesHeader, listNames} from './ActivitiesHeader';
 import {ActivityList, isLive} from './ActivityList';
@@ -38,7 +39,7 @@ export function ActivitiesScreen({
   return (
     <TabScreen title={t('activities.title')}>
       {shown === 'invitations' ? (
-        header
+        <InvitationList header={header} />
       ) : (
         <ActivityList
           when={shown}

@@ -10,6 +10,7 @@ import {useAttendees, type AttendeeListName} from '../../hooks/attendance';
 import {useEvent} from '../../hooks/events';
 import type {ScreenProps} from '../../navigation/routes';
 import {goingText} from '../../utils/seatText';
+import {AttendeeSheet} from '../hosting/AttendeeSheet';
 import {PagedList} from '../shared/PagedList';
 import {PendingScreen} from '../shared/PendingScreen';
 import {AttendeeRow} from './parts/AttendeeRow';
@@ -21,7 +22,7 @@ export function AttendeesScreen({
   const {t} = useTranslation();
   const {eventId} = route.params;
   const [list, setList] = useState<AttendeeListName>('going');
-  const [, setPerson] = useState<Attendee | null>(null);
+  const [person, setPerson] = useState<Attendee | null>(null);
   const people = useAttendees(eventId, list);
   const read = useEvent(eventId);
   const event = read.data;
@@ -82,6 +83,11 @@ export function AttendeesScreen({
             }}
           />
         }
+      />
+      <AttendeeSheet
+        event={event}
+        person={person}
+        onClose={() => setPerson(null)}
       />
     </StackScreen>
   );

@@ -6,6 +6,7 @@ import {
 import {useState, type ReactElement} from 'react';
 import {Text} from '../../components/Text';
 import {useNow} from '../../hooks/useNow';
+import {AttendeeSheet} from '../hosting/AttendeeSheet';
 import {HostTools} from '../hosting/HostTools';
 import {UnregisterButton} from './actions/leaveButtons';
 import {Announcements} from './parts/Announcements';
@@ -20,7 +21,7 @@ import {involvementIn, nextStep, standingIn} from './standing';
 
 export function EventBody({event}: {event: EventDetail}): ReactElement {
   const now = useNow();
-  const [, setPerson] = useState<Attendee | null>(null);
+  const [person, setPerson] = useState<Attendee | null>(null);
   const {myRegistration} = event;
   // Check in takes over the footer before it is too late to unregister.
   const canStillLeave =
@@ -47,6 +48,11 @@ export function EventBody({event}: {event: EventDetail}): ReactElement {
       <GoingCard event={event} onOpenPerson={setPerson} />
       <HostTools event={event} />
       {canStillLeave && <UnregisterButton eventId={event.id} variant="card" />}
+      <AttendeeSheet
+        event={event}
+        person={person}
+        onClose={() => setPerson(null)}
+      />
     </>
   );
 }

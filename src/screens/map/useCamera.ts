@@ -1,4 +1,4 @@
-import type {Bounds} from '@turnout/contract';
+import {metresBetween, type Bounds} from '@turnout/contract';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import type {MapCamera, MapHandle, MapViewProps} from '../../device/map';
 import type {Whereabouts} from '../../hooks/position';
@@ -11,6 +11,13 @@ const ZOOMS: Record<Whereabouts['source'], number> = {
 
 export function cameraOn({lat, lng, source}: Whereabouts): MapCamera {
   return {center: {lat, lng}, zoom: ZOOMS[source]};
+}
+
+/** Two fixes of someone who stands still can lie this far apart. */
+const DRIFT_M = 300;
+
+function isElsewhere(a: Whereabouts, b: Whereabouts): boolean {
+  return a.source !== b.source || metresBetween(a, b) > DRIFT_M;
 }
 
 interface Viewport extends MapCamera {
@@ -35,17 +42,18 @@ export function useCamera(origin: Whereabouts): Camera {
   });
   const followed = useRef<Whereabouts | null>(origin);
 
-  const moveTo = useCallback(
-    (camera: MapCamera) => ref.current?.moveTo(camera),
-    [],
-  );
-
   useEffect(() => {
-    if (followed.current && followed.current !== origin) {
+    const last = followed.current;
+    if (last && isElsewhere(last, origin)) {
       followed.current = origin;
-      moveTo(cameraOn(origin));
+      ref.current?.moveTo(cameraOn(origin));
     }
-  }, [origin, moveTo]);
+  }, [origin]);
+
+  const moveTo = useCallback((camera: MapCamera) => {
+    followed.current = null;
+    ref.current?.moveTo(camera);
+  }, []);
 
   return {
     ...viewport,

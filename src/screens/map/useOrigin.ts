@@ -2,14 +2,18 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useMemo} from 'react';
 import {
   useLocate,
+  usePosition,
   useWhereabouts,
   type Whereabouts,
 } from '../../hooks/position';
+import {useIsOffline} from '../../store/connection';
 import {useMapPreferences} from '../../store/mapPreferences';
 
 /** Where "near you" is. The first time that the map shows, it asks for location. */
 export function useOrigin(): Whereabouts | null {
   const {mutate: locate} = useLocate();
+  const {isPending} = usePosition();
+  const isOffline = useIsOffline();
   const {lat, lng, source} = useWhereabouts() ?? {lat: 0, lng: 0, source: null};
 
   useFocusEffect(
@@ -23,5 +27,10 @@ export function useOrigin(): Whereabouts | null {
     }, [locate]),
   );
 
-  return useMemo(() => source && {lat, lng, source}, [lat, lng, source]);
+  const origin = useMemo(
+    () => source && {lat, lng, source},
+    [lat, lng, source],
+  );
+  // With a network a fix takes moments, which beats flying in from the whole country.
+  return source === 'country' && isPending && !isOffline ? null : origin;
 }

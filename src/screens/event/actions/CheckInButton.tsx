@@ -9,7 +9,7 @@ import {problemText} from '../../../utils/problemText';
 import {LocationFailure} from '../../shared/LocationFailure';
 import {WriteButton} from '../../shared/WriteButton';
 
-interface CheckInButtonProps extends Omit<ButtonProps, 'label'> {
+interface CheckInButtonProps extends Partial<ButtonProps> {
   checkIn: CheckIn;
   registerFirst?: boolean;
 }
@@ -25,7 +25,7 @@ export function CheckInButton({
     <WriteButton
       variant="lime"
       icon={CheckInIcon}
-      label={t(registerFirst ? 'event.registerAndCheckIn' : 'event.checkIn')}
+      label={t('event.checkIn')}
       loading={checkIn.isPending}
       onPress={() => checkIn.mutate({registerFirst})}
       {...look}

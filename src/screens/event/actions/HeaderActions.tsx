@@ -15,6 +15,7 @@ import {MenuSheet, type MenuAction} from '../../../components/sheets/MenuSheet';
 import {useAddToCalendar} from '../../../hooks/events';
 import {useNow} from '../../../hooks/useNow';
 import {useIsOffline} from '../../../store/connection';
+import {ReportSheet} from '../../people/ReportSheet';
 
 export function HeaderActions({event}: {event: EventDetail}): ReactElement {
   const {t} = useTranslation();
@@ -55,6 +56,11 @@ export function HeaderActions({event}: {event: EventDetail}): ReactElement {
         open={sheet === 'menu'}
         title={event.title}
         actions={event.organizer ? forEveryone : [...forEveryone, report]}
+        onClose={close}
+      />
+      <ReportSheet
+        subject={{kind: 'event', id: event.id}}
+        open={sheet === 'report'}
         onClose={close}
       />
     </>

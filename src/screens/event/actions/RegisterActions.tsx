@@ -1,10 +1,4 @@
-import {
-  fixProblem,
-  isCheckInOpen,
-  isFull,
-  waitProblem,
-  type EventDetail,
-} from '@turnout/contract';
+import {isFull, waitProblem, type EventDetail} from '@turnout/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../../components/feedback/Notice';
@@ -13,7 +7,6 @@ import {
   useRegister,
   type CheckIn,
 } from '../../../hooks/attendance';
-import {usePosition} from '../../../hooks/position';
 import {useNow} from '../../../hooks/useNow';
 import {useIsOffline} from '../../../store/connection';
 import {problemText} from '../../../utils/problemText';
@@ -21,7 +14,7 @@ import {WriteButton} from '../../shared/WriteButton';
 import {WriteFailure} from '../../shared/WriteFailure';
 import {standingIn} from '../standing';
 import {ActionRow} from './ActionRow';
-import {CheckInButton, CheckInFailure} from './CheckInButton';
+import {useCanWalkIn, WalkIn} from './WalkIn';
 
 interface RegisterActionsProps {
   event: EventDetail;
@@ -33,21 +26,21 @@ export function RegisterActions({
   checkIn,
 }: RegisterActionsProps): ReactElement {
   const {t} = useTranslation();
-  const now = useNow();
   const register = useRegister(event.id);
-  const position = usePosition().data;
-  const isOnSite = position && !fixProblem(position, event.venue);
-  const canWalkIn = isOnSite && isCheckInOpen(event, now) && !isFull(event);
+  const canWalkIn = useCanWalkIn(event);
 
   return (
     <>
       {register.error?.code === 'event_full' ? (
-        <FullNotice event={event} />
+        isFull(event) && <FullNotice event={event} />
       ) : (
         <WriteFailure write={register} />
       )}
-      {checkIn.variables?.registerFirst && <CheckInFailure checkIn={checkIn} />}
-      {canWalkIn && <CheckInButton registerFirst checkIn={checkIn} />}
+      <WalkIn
+        event={event}
+        checkIn={checkIn}
+        label={t('event.registerAndCheckIn')}
+      />
       <ActionRow event={event}>
         <WriteButton
           label={t('event.register')}
