@@ -10,8 +10,14 @@ import {validRequest} from './support/validRequest';
 const town = townOnTwoServers();
 let sceneForReads;
 
+const forgetAttempts = () => town.backend.query('delete from attempts');
+
+const isClear = ({status, answer}) =>
+  status < 400 ||
+  (status < 500 && problems[JSON.parse(answer).code]?.status === status);
+
 async function prepare(name) {
-  await town.backend.query('delete from attempts');
+  await forgetAttempts();
   const scene = await (endpoints[name].method === 'GET'
     ? (sceneForReads ??= setScene(town))
     : setScene(town));
@@ -50,20 +56,18 @@ describe.each(guards)('$name', ({name, by, refuses}) => {
 
   test('answers bad input with a clear refusal, never a 5xx', async () => {
     const {scene, input} = await prepare(name);
+    const requests = spoiledRequests(name, input, scene[by].token);
 
     const unclear = [];
-    for (const request of spoiledRequests(name, input, scene[by].token)) {
-      const {url} = town.backend.nextServer();
-      const {status, answer} = await sendRaw(url, request);
-      const isClear = () =>
-        problems[JSON.parse(answer).code]?.status === status;
-      if (status >= 500 || (status >= 400 && !isClear())) {
-        unclear.push({request, status, answer});
+    await town.backend.onBoth(async ({url}, index) => {
+      for (const request of requests.filter((_, i) => i % 2 === index)) {
+        const response = await sendRaw(url, request);
+        if (!isClear(response)) {
+          unclear.push({request, response});
+        }
+        await (response.status === 429 && forgetAttempts());
       }
-      if (status === 429) {
-        await town.backend.query('delete from attempts');
-      }
-    }
+    });
 
     expect(unclear).toEqual([]);
   });

@@ -129,14 +129,14 @@ test('the app catches up on a push that its server missed while cut off', async 
   await eventually(() => expect(heard).toMatchObject([{id: missed.id}]));
 });
 
-test('after a cut for each connection of the side pool, pushes flow by themselves and the servers still stop gracefully', async () => {
+test('after four cuts, pushes flow by themselves and the servers still stop gracefully', async () => {
   const {follower, publish} = await followedClub();
   for (let cut = 0; cut < 4; cut += 1) {
     const old = await listeners();
     await town.backend.terminateConnections();
     await listeners(old);
   }
-  // Sign-ins are counted, and jobs fetched, on the pool that pushes use too.
+  // Sign-ins, jobs and pushes share a pool that four dead clients would fill.
   const body = {email: follower.email, password};
   await town.backend.onBoth(({api}) => api.call('signIn', {body}));
   const {heard, opening} = listen(follower.token);

@@ -1,6 +1,7 @@
 import {fork, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
 import path from 'node:path';
+import {assetSources} from '../../../server/src/pages/assetSources';
 import type {Api} from '../../../src/services/Api';
 import {createHttpApi} from '../../../src/services/httpApi';
 
@@ -25,11 +26,15 @@ export class ServerProcess {
 
   async start() {
     this.log = '';
-    this.child = fork(bundle, [this.clock.now().toISOString()], {
-      env: this.environment,
-      execArgv: [],
-      silent: true,
-    });
+    this.child = fork(
+      bundle,
+      [this.clock.now().toISOString(), ...assetSources],
+      {
+        env: this.environment,
+        execArgv: [],
+        silent: true,
+      },
+    );
     this.child.stdout.on('data', text => (this.log += text));
     this.child.stderr.pipe(process.stderr, {end: false});
     this.exitCode = once(this.child, 'exit').then(([code]) => code);
@@ -37,9 +42,9 @@ export class ServerProcess {
     this.api = createHttpApi({serverUrl: this.url});
   }
 
-  /** Takes over the test's time and, if told to, does the work then due. */
-  async followClock({sweep}) {
-    this.child.send({now: this.clock.now(), sweep});
+  /** Takes over the test's time, and does the work then due. */
+  async followClock() {
+    this.child.send(this.clock.now());
     await this.nextMessage();
   }
 

@@ -92,5 +92,6 @@ const findBreaches = `with clock as (select $1::timestamptz as now) ${Object.ent
   .join(' union all ')}`;
 
 export async function expectInvariants({query, clock}) {
-  expect(await query(findBreaches, [clock.now()])).toEqual([]);
+  const prepared = {name: 'invariants', text: findBreaches};
+  expect(await query(prepared, [clock.now()])).toEqual([]);
 }

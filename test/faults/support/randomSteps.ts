@@ -4,13 +4,13 @@ const quarter = 15 * 60_000;
 
 const weights = {
   createEvent: 3,
-  register: 7,
-  unregister: 3,
-  joinWaitingList: 5,
+  register: 8,
+  unregister: 4,
+  joinWaitingList: 6,
   leaveWaitingList: 1,
-  checkIn: 12,
+  checkIn: 10,
   checkOut: 2,
-  editEvent: 3,
+  editEvent: 4,
   cancelEvent: 1,
   deleteMe: 1,
   moveClock: 4,
@@ -19,56 +19,58 @@ const weights = {
 export const acts = Object.keys(weights);
 
 const dice = fc.record({
-  act: fc.constantFrom(...acts.flatMap(act => Array(weights[act]).fill(act))),
-  who: fc.nat(),
+  what: fc.nat(),
   which: fc.nat(),
   /** Mostly the person and event suit the act, so that games get played. */
-  isSensible: fc.nat(5).map(roll => roll > 0),
+  isSensible: fc.nat(4).map(roll => roll > 0),
   quartersAhead: fc.nat(3),
   durationMin: fc.constantFrom(15, 30, 45),
   capacity: fc.constantFrom(2, 2, 3, 3, 4, null),
   edited: fc.constantFrom('start', 'durationMin', 'capacity', 'capacity'),
-  seconds: fc.constantFrom(20, 40, 300, 600, 900),
+  seconds: fc.constantFrom(40, 300, 600, 900),
 });
 
 export const rollDice = (seed, count) =>
   fc.sample(dice, {seed, numRuns: count, unbiased: true});
 
-function suitableEvents(act, {events, now}) {
-  const on = events.filter(event => event.isOn);
-  const upcoming = on.filter(event => event.isUpcoming(now));
+function suits(act, {person, event}, now) {
+  const state = event.stateOf(person);
+  const isWaiting = event.queue.includes(person);
+  const isContested = event.isUpcoming(now) && event.isFull;
   const byAct = {
-    joinWaitingList: upcoming.filter(event => event.isFull),
-    unregister: upcoming.filter(event => event.queue.length > 0),
-    checkIn: on.filter(event => event.start - quarter <= now),
+    register: !state,
+    joinWaitingList: !state && !isWaiting && isContested,
+    unregister: Boolean(state) && event.queue.length > 0,
+    leaveWaitingList: isWaiting,
+    checkIn: state === 'registered' && event.start - quarter <= now,
+    checkOut: state === 'checked_in',
+    editEvent: person === event.host,
+    cancelEvent: person === event.host,
   };
-  return byAct[act] ?? on;
+  return event.isOn && (byAct[act] ?? true);
 }
 
-function suitablePeople(act, event, people) {
-  const suits = {
-    register: person => !event.stateOf(person),
-    joinWaitingList: person => !event.stateOf(person),
-    unregister: person => event.stateOf(person),
-    leaveWaitingList: person => event.queue.includes(person),
-    checkIn: person => event.stateOf(person) === 'registered',
-    checkOut: person => event.stateOf(person) === 'checked_in',
-    editEvent: person => person === event.host,
-    cancelEvent: person => person === event.host,
-  }[act];
-  return suits ? people.filter(suits) : people;
+function choose({what, which, isSensible}, {events, people, now}) {
+  const pairs = events
+    .slice(-8)
+    .flatMap(event => people.map(person => ({person, event})));
+  const pairsFor = act =>
+    pairs.filter(pair => !isSensible || suits(act, pair, now));
+  const possible = acts
+    .filter(act => pairsFor(act).length > 0)
+    .flatMap(act => Array(weights[act]).fill(act));
+  const pick = (list, index) => list[index % list.length];
+
+  const act = pick(possible, what);
+  return act
+    ? {act, ...pick(pairsFor(act), which)}
+    : {act: 'createEvent', person: pick(people, which)};
 }
 
 /** Reads a roll of the dice as a step in the town as it stands. */
 export function stepFrom(roll, model, venues) {
-  const {events, people, now} = model;
-  const act = events.some(event => event.isOn) ? roll.act : 'createEvent';
-  function pick(index, suitable, any) {
-    const choice = roll.isSensible && suitable.length > 0 ? suitable : any;
-    return choice[index % choice.length];
-  }
-  const event = pick(roll.which, suitableEvents(act, model), events.slice(-6));
-  const person = pick(roll.who, suitablePeople(act, event, people), people);
+  const {now} = model;
+  const {act, person, event} = choose(roll, model);
 
   const draft = {
     venueId: venues[roll.which % venues.length].id,

@@ -4,14 +4,15 @@ import {readSettings} from '../../../server/src/settings';
 
 /** The real server, with a clock that the parent process moves. */
 async function serve() {
+  const [startTime, ...pageAssets] = process.argv.slice(2);
   const clock = new MovableClock();
-  clock.set(process.argv[2], true);
+  clock.set(startTime, true);
   const settings = readSettings(process.env);
-  const {app, runDueWork} = await createServer({settings, clock});
+  const {app, runDueWork} = await createServer({settings, clock, pageAssets});
 
-  process.on('message', async ({now, sweep}) => {
+  process.on('message', async now => {
     clock.set(now, true);
-    await (sweep && runDueWork());
+    await runDueWork();
     process.send('done');
   });
   process.on('disconnect', () => app.close().then(() => process.exit()));

@@ -7,6 +7,7 @@ import {accessTables} from '../../support/postgresBackend';
 import {createTestDatabase, testEnvironment} from '../../support/testServer';
 import {townOn} from '../../support/Town';
 import {DatabaseLine} from './DatabaseLine';
+import {eventually} from './eventually';
 import {ServerProcess} from './ServerProcess';
 
 /** The test's own connections have another name, so that no fault hits them. */
@@ -22,10 +23,12 @@ async function openTwoServers({throughLine}) {
   const inbox = await openInbox();
   const line = new DatabaseLine(databaseUrl);
   const lineUrl = await line.open();
-  const environment = testEnvironment(
-    throughLine ? lineUrl : databaseUrl,
-    inbox,
-  );
+  const environment = {
+    ...testEnvironment(throughLine ? lineUrl : databaseUrl, inbox),
+    LOG_LEVEL: 'warn',
+    // PostgreSQL itself never crashes here, so commits need not wait for the disk.
+    PGOPTIONS: '-c synchronous_commit=off',
+  };
   const clock = new MovableClock();
   clock.set(at('12:00'), true);
 
@@ -48,7 +51,16 @@ async function openTwoServers({throughLine}) {
     inbox,
     pool,
     query,
-    runDueWork: () => onBoth(server => server.followClock({sweep: true})),
+    runDueWork: () => onBoth(server => server.followClock()),
+    /** The warnings and errors of both servers. */
+    logs: () => servers.map(({log}) => log).join(''),
+    /** Waits until a statement that holds this text is waiting for a lock. */
+    untilBlocked: text =>
+      eventually(async () => {
+        const blocked = `select from pg_stat_activity where datname = current_database()
+          and wait_event_type = 'Lock' and strpos(query, $1) > 0`;
+        expect(await query(blocked, [text])).toHaveLength(1);
+      }),
     /** Ends the servers' connections as a restart of PostgreSQL would. */
     terminateConnections: () =>
       query(`select pg_terminate_backend(pid) from pg_stat_activity
