@@ -123,9 +123,9 @@ test('a new reward’s voucher is redeemed once', async () => {
   const {reference} = await ana.call('claimReward', {params: {level: 2}});
   const typed = {'K7M2Q-X9TBD': reference.toLowerCase()};
 
-  expect(await checkVoucher(typed)).toContain('UPDATE 1\nAna|Home game ticket');
-  expect(await checkVoucher(typed)).toContain('UPDATE 0\nAna|Home game ticket');
-  expect(await checkVoucher()).toBe('UPDATE 0\n');
+  expect(await checkVoucher(typed)).toContain('Ana|Home game ticket|Hand it');
+  expect(await checkVoucher(typed)).toContain('Ana|Home game ticket|Already');
+  expect(await checkVoucher()).toBe('');
 });
 
 test('a report names whom it is about, until it is closed', async () => {
@@ -147,6 +147,10 @@ test('postal codes are replaced whole or not at all', async () => {
   const ana = await town.signUp('Ana');
   const placeOf = async code =>
     (await ana.call('findPostalCode', {query: {code}})).match?.place;
+
+  // At its prompt, psql carries on after a file that it cannot find.
+  await loadPostalCodes({'create temp': '\\unset ON_ERROR_STOP\ncreate temp'});
+  expect(await placeOf('60614')).toBe('Chicago');
 
   save('postal-codes.csv', `${files['Another country']}99999,Nowhere,95,0\n`);
   await expect(loadPostalCodes()).rejects.toThrow('line 3');
