@@ -36,6 +36,10 @@ test('it carries the contract’s limits, defaults and need for a token', () => 
     parameters: [{name: 'Idempotency-Key'}],
     responses: {201: {}},
   });
+  expect(document.paths['/me/notifications'].get.parameters).toMatchObject([
+    {name: 'cursor', required: false},
+    {name: 'limit', required: false, schema: {maximum: 100, default: 50}},
+  ]);
   expect(document.components.schemas.CreateEventBody).toMatchObject({
     required: ['title', 'category', 'start', 'durationMin', 'venueId'],
     properties: {

@@ -22,9 +22,9 @@ function parametersIn(
   place: 'path' | 'query',
   fields = z.object({}),
 ): object[] {
-  const {properties = {}, required = []} = z.toJSONSchema(fields, {
-    io: 'input',
-  });
+  // All arrive as text. Their types and limits are those of the parsed values.
+  const {properties = {}} = z.toJSONSchema(fields, {io: 'output'});
+  const {required = []} = z.toJSONSchema(fields, {io: 'input'});
   return Object.entries(properties).map(([name, schema]) => ({
     name,
     in: place,
