@@ -1,5 +1,6 @@
 import {html, type SafeHtml} from '@remix-run/html-template';
 import {palette} from '../../../src/theme/palette';
+import {displayTags} from '../pages/layout';
 import {assetPath} from '../pages/paths';
 import type {Fact, Letter} from './Letter';
 
@@ -70,9 +71,7 @@ export function letterHtml(letter: Letter, publicUrl: string): string {
     html`<!doctype html>
       <html lang="en">
         <head>
-          <meta charset="utf-8" />
-          <meta name="viewport" content="width=device-width, initial-scale=1" />
-          <meta name="color-scheme" content="light dark" />
+          ${displayTags}
           <title>${subject}</title>
           ${darkTheme}
         </head>

@@ -16,6 +16,10 @@ function variablesOf(colors: Colors): string {
 
 const themes = `${variablesOf(palette.light)}@media (prefers-color-scheme:dark){${variablesOf(palette.dark)}}`;
 
+export const displayTags = html`<meta charset="utf-8" />
+  <meta name="viewport" content="width=device-width, initial-scale=1" />
+  <meta name="color-scheme" content="light dark" />`;
+
 export const brandLink = html`<a class="brand" href="/">
   <img src="${assetPath('logo.svg')}" alt="" width="32" height="32" />
   Turnout
@@ -26,9 +30,7 @@ export function renderPage({title, head, body}: Page): string {
     html`<!doctype html>
       <html lang="en">
         <head>
-          <meta charset="utf-8" />
-          <meta name="viewport" content="width=device-width, initial-scale=1" />
-          <meta name="color-scheme" content="light dark" />
+          ${displayTags}
           <meta name="robots" content="noindex, nofollow" />
           <title>${title} · Turnout</title>
           ${head}
