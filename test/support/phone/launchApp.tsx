@@ -1,3 +1,4 @@
+import {timeoutManager} from '@tanstack/react-query';
 import {act, render} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {App} from '../../../App';
@@ -7,14 +8,17 @@ import {createPhoneDevice} from '../../../src/device/phone/createPhoneDevice';
 // Loaded here, so that no test's time goes on compiling it.
 import '../../../src/navigation/MemberApp';
 import {setPendingLink} from '../../../src/store/pendingLink';
-import {queryClient} from '../../../src/store/queryCache';
 import {setSessionToken} from '../../../src/store/session';
 
 const settings = {apiUrl: 'https://turnout.test', hasMap: true};
 
 // The cache's clean-up timers would keep Jest from exiting.
-queryClient.setQueryDefaults([], {gcTime: Infinity});
-queryClient.getDefaultOptions().mutations.gcTime = Infinity;
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: timer => clearInterval(timer),
+});
 
 function phoneOn({fake}) {
   const pushBackend = {
