@@ -171,7 +171,7 @@ test('Play again prefills next week’s game and offers its players', async ({
 
   await button(page, 'Send 2 invitations').click();
   await expect
-    .poll(() => players[0].list('listInvitations'))
+    .poll(() => players[0].list('listMyInvitations'))
     .toMatchObject([
       {event: {start: at('18:00', '2027-03-08'), registeredCount: 1}},
     ]);

@@ -32,7 +32,8 @@ export function NewEventForm({
   const showEvent = ({id: eventId}: EventDetail): void => {
     navigation.dispatch(StackActions.replace('Event', {eventId}));
     if (playersOf) {
-      navigation.navigate('Invite', {eventId, playersOf});
+      // A step of its own, so that a browser's history holds the event too.
+      setTimeout(() => navigation.navigate('Invite', {eventId, playersOf}));
     }
   };
   const state = useEventForm({
