@@ -1,6 +1,17 @@
 import type {ReactElement} from 'react';
-import {StackScreen} from '../../components/layout/StackScreen';
+import {useTranslation} from 'react-i18next';
+import {useClub} from '../../hooks/clubs';
+import type {ScreenProps} from '../../navigation/routes';
+import {PendingScreen} from '../shared/PendingScreen';
+import {ClubPage} from './detail/ClubPage';
 
-export function ClubScreen(): ReactElement {
-  return <StackScreen title="Club">{null}</StackScreen>;
+export function ClubScreen({route}: ScreenProps<'Club'>): ReactElement {
+  const {t} = useTranslation();
+  const read = useClub(route.params.clubId);
+
+  return read.data && read.error?.code !== 'not_found' ? (
+    <ClubPage key={read.data.id} club={read.data} />
+  ) : (
+    <PendingScreen title={t('clubs.title')} read={read} />
+  );
 }
