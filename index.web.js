@@ -17,3 +17,9 @@ const device = createBrowserDevice({loadMapStyles, pushBackend});
 createRoot(document.getElementById('root')).render(
   <App services={{api, clock, device}} />,
 );
+
+// Once the first screen has loaded, the rest is stored for opening offline.
+// Where a browser refuses, as on plain HTTP, the app runs without.
+addEventListener('load', () =>
+  navigator.serviceWorker?.register('/service-worker.js').catch(() => null),
+);

@@ -1,10 +1,13 @@
 const path = require('node:path');
 const CompressionPlugin = require('compression-webpack-plugin');
+const CopyPlugin = require('copy-webpack-plugin');
 const HtmlPlugin = require('html-webpack-plugin');
 const CssExtractPlugin = require('mini-css-extract-plugin');
 const TerserPlugin = require('terser-webpack-plugin');
 const {DefinePlugin} = require('webpack');
+const {GenerateSW} = require('workbox-webpack-plugin');
 const listSources = require('./scripts/listSourcesPlugin');
+const serviceWorker = require('./scripts/serviceWorkerOptions');
 
 const fromRoot = (...parts) => path.join(__dirname, ...parts);
 
@@ -94,6 +97,10 @@ module.exports = (_env, {mode = 'production'} = {}) => {
         favicon: 'src/assets/logo.svg',
       }),
       new CssExtractPlugin({filename: 'assets/[name].[contenthash:8].css'}),
+      new CopyPlugin({
+        patterns: [{from: 'public', globOptions: {ignore: ['**/index.html']}}],
+      }),
+      isRelease && new GenerateSW(serviceWorker),
       isRelease && listSources,
       isRelease && new CompressionPlugin({algorithm: 'gzip'}),
       isRelease && new CompressionPlugin({algorithm: 'brotliCompress'}),

@@ -9,6 +9,8 @@
     <meta
       name="description"
       content="Find sport nearby, check in, and earn a point a minute." />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icons/192.png" />
     <title>Turnout</title>
   </head>
   <body>
