@@ -9,7 +9,7 @@ import {
   PeopleIcon,
 } from '../components/icons/icons';
 import {TabBar} from '../components/layout/TabBar';
-import {useUnreadCount} from '../hooks/notifications/useUnreadCount';
+import {useUnreadCount} from '../hooks/notifications/inbox';
 
 export function MainTabBar({
   state,

@@ -16,6 +16,7 @@ import {EditEventScreen} from '../screens/hosting/EditEventScreen';
 import {PlayAgainScreen} from '../screens/hosting/PlayAgainScreen';
 import {InviteLinkScreen} from '../screens/inviting/InviteLinkScreen';
 import {InviteScreen} from '../screens/inviting/InviteScreen';
+import {NotificationDelivery} from '../screens/notifications/NotificationDelivery';
 import {BlockedPeopleScreen} from '../screens/people/BlockedPeopleScreen';
 import {MilestoneCelebrations} from '../screens/progress/celebration/MilestoneCelebrations';
 import {PointHistoryScreen} from '../screens/progress/PointHistoryScreen';
@@ -73,6 +74,7 @@ export function MemberNavigator(): ReactElement {
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </Stack.Navigator>
       <MilestoneCelebrations />
+      <NotificationDelivery />
     </NavigationContainer>
   );
 }

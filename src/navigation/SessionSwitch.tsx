@@ -1,15 +1,18 @@
 import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useClearAlertsWhenSignedOut} from '../hooks/account/exit';
+import {useSessionOfOtherTabs} from '../hooks/account/useSessionOfOtherTabs';
 import {usePendingLink} from '../store/pendingLink';
-import {persistenceFor, queryClient} from '../store/queryCache';
+import {queryClient} from '../store/queryCache';
 import {useSession} from '../store/session';
+import {persistenceFor} from '../store/storedCache';
 import {GuestNavigator} from './GuestNavigator';
 import {useKeepIncomingLinks} from './incomingLinks';
 import {MemberGate} from './MemberGate';
 
 function Session(): ReactElement {
   const token = useSession(session => session.token);
+  useSessionOfOtherTabs();
   useKeepIncomingLinks();
   useClearAlertsWhenSignedOut();
 

@@ -5,6 +5,8 @@ import {createJSONStorage, persist} from 'zustand/middleware';
 export type StoredStore<State> = UseBoundStore<StoreApi<State>> & {
   /** Resolves once what the device held has been read. */
   restored: Promise<void>;
+  /** Reads it again, for what another browser tab has written. */
+  reload(): Promise<void>;
 };
 
 /** A store that outlives the app's process. */
@@ -19,6 +21,6 @@ export function createStoredStore<State extends object>(
       skipHydration: true,
     }),
   );
-  const restored = Promise.resolve(store.persist.rehydrate());
-  return Object.assign(store, {restored});
+  const reload = async (): Promise<void> => store.persist.rehydrate();
+  return Object.assign(store, {restored: reload(), reload});
 }

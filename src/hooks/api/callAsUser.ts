@@ -25,8 +25,10 @@ export async function callAsUser<Name extends EndpointName>(
     return isSameSession() ? output : refuse('signed_out');
   } catch (error) {
     if (error instanceof ApiError) {
-      if (error.code === 'unreachable' || error.status >= 500) {
-        useConnection.setState({serverAnswers: false});
+      // A slow server is not a lost one, and its Retry must stay enabled.
+      if (error.code !== 'timed_out') {
+        const isRefusal = error.status >= 400 && error.status < 500;
+        useConnection.setState({serverAnswers: isRefusal});
       }
       if (error.code === 'signed_out' && isSameSession()) {
         setSessionToken(null);

@@ -1,8 +1,10 @@
 import {ApiError, type RawInput, type WriteName} from '@turnout/contract';
 import {v4 as uuid} from 'uuid';
+import {onSessionChange} from '../../store/session';
 
 /** By subject, so that a different write to the same thing ends the retry. */
 const unanswered = new Map<string, {request: string; id: string}>();
+onSessionChange(() => unanswered.clear());
 
 function mayHaveHappened(error: unknown): boolean {
   return (

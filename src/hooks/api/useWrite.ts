@@ -9,12 +9,18 @@ import {
   type ReadName,
   type WriteName,
 } from '@turnout/contract';
+import {createChannel} from '../../device/subscription';
 import type {Api} from '../../services/Api';
 import {queryClient} from '../../store/queryCache';
 import {useServices} from '../useServices';
 import {callAsUser} from './callAsUser';
 import {withRequestId} from './requestIds';
 import {readKey} from './useRead';
+
+const doneWrites = createChannel<WriteName>();
+
+/** Hears the name of each write that succeeds. */
+export const onWriteDone = doneWrites.subscribe;
 
 /** Marks reads as stale and refetches those on show: all, or the ones named. */
 export function refreshReads(names?: ReadName[]): Promise<void> {
@@ -46,6 +52,7 @@ export async function sendWrite<Name extends WriteName>(
     throw error;
   });
 
+  doneWrites.emit(name);
   if (isEvent(name, output)) {
     queryClient.setQueryData(
       readKey('getEvent', {params: {id: output.id}}),
@@ -80,6 +87,8 @@ export function useWrite<Name extends WriteName, Variables = void>(
 ): Write<Name, Variables> {
   const {api} = useServices();
   return useMutation({
+    // A toggle that turns into its opposite drops its error, and Retry with it.
+    mutationKey: [name],
     mutationFn: (variables: Variables) =>
       sendWrite(api, name, toInput(variables), refreshes),
     ...callbacks,

@@ -47,6 +47,7 @@ export async function launchApp(
   {as = null, link = null, device = {}} = {},
 ) {
   setSessionToken(as?.token ?? null);
+  queryClient.clear();
   setPendingLink(null);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(link);
 

@@ -1,0 +1,62 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
+import {
+  removeOldestQuery,
+  type AsyncStorage as CacheStorage,
+  type PersistedClient,
+  type PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
+import {useSession} from './session';
+
+/** Raise this when an answer changes shape, so that old ones are dropped. */
+const CACHE_FORMAT = 1;
+const STORED_QUERIES = 120;
+
+/** After a restart an answer shows at once, free of old errors, and is read again. */
+const restoredState = {
+  status: 'success',
+  error: null,
+  fetchFailureReason: null,
+  isInvalidated: true,
+};
+
+function serializeNewest(client: PersistedClient): string {
+  const queries = [...client.clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    // The app cannot open without the profile, however long ago that was read.
+    .filter(
+      ({queryKey}, place) => place < STORED_QUERIES || queryKey[0] === 'getMe',
+    )
+    .map(query => ({...query, state: {...query.state, ...restoredState}}));
+  return JSON.stringify({...client, clientState: {mutations: [], queries}});
+}
+
+/** Saves are delayed, so one can come due after its session has ended. */
+function storageFor(token: string | null): CacheStorage {
+  return {
+    getItem: key => AsyncStorage.getItem(key),
+    removeItem: key => AsyncStorage.removeItem(key),
+    setItem: (key, value) =>
+      useSession.getState().token === token && AsyncStorage.setItem(key, value),
+  };
+}
+
+/** A stored cache opens for the session that filled it. Any other deletes it, as does sign-out. */
+export function persistenceFor(
+  token: string | null,
+): PersistQueryClientProviderProps['persistOptions'] {
+  return {
+    persister: createAsyncStoragePersister({
+      key: 'turnout.cache',
+      storage: storageFor(token),
+      serialize: serializeNewest,
+      retry: removeOldestQuery,
+    }),
+    buster: `${CACHE_FORMAT} ${token?.slice(0, 8)}`,
+    maxAge: Infinity,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({state, meta}) =>
+        state.data !== undefined && !meta?.fleeting,
+    },
+  };
+}
