@@ -11,6 +11,7 @@ import {
   useState,
 } from 'react';
 import {View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sheetChrome} from './sheetChrome';
 import {SHEET_EXIT_MS} from './useSheetPresence';
@@ -62,6 +63,8 @@ export function SheetPanel({
       <BottomSheet
         ref={sheet}
         {...sheetChrome}
+        // An entrance that takes no time closes the sheet if its content grows just then.
+        animateOnMount={!useReducedMotion()}
         enablePanDownToClose
         enableContentPanningGesture={!dragsByHandle}
         maxDynamicContentSize={room}
