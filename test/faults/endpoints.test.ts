@@ -10,6 +10,9 @@ import {validRequest} from './support/validRequest';
 const town = townOnTwoServers();
 let sceneForReads;
 
+// A variant of these that succeeds would have the rest refused early.
+const worksOnce = ['createEvent', 'cancelEvent', 'deleteMe', 'signOut'];
+
 const forgetAttempts = () => town.backend.query('delete from attempts');
 
 const isClear = ({status, answer}) =>
@@ -55,19 +58,24 @@ describe.each(guards)('$name', ({name, by, refuses}) => {
   });
 
   test('answers bad input with a clear refusal, never a 5xx', async () => {
-    const {scene, input} = await prepare(name);
-    const requests = spoiledRequests(name, input, scene[by].token);
+    async function spoilAfresh() {
+      const {scene, input} = await prepare(name);
+      return spoiledRequests(name, input, scene[by].token);
+    }
 
     const unclear = [];
-    await town.backend.onBoth(async ({url}, index) => {
-      for (const request of requests.filter((_, i) => i % 2 === index)) {
-        const response = await sendRaw(url, request);
-        if (!isClear(response)) {
-          unclear.push({request, response});
-        }
-        await (response.status === 429 && forgetAttempts());
+    let requests = await spoilAfresh();
+    for (const index of requests.keys()) {
+      const request = requests[index];
+      const response = await sendRaw(town.backend.nextServer().url, request);
+      if (!isClear(response)) {
+        unclear.push({request, response});
+      } else if (response.status === 429) {
+        await forgetAttempts();
+      } else if (response.status < 400 && worksOnce.includes(name)) {
+        requests = await spoilAfresh();
       }
-    });
+    }
 
     expect(unclear).toEqual([]);
   });

@@ -31,13 +31,15 @@ function stepsOf(route: Routes[EndpointName]): Steps {
   return typeof route === 'function' ? {run: route} : route;
 }
 
+/** Takes the checked input: a raw body may nest too deeply to be serialised. */
 function retryableOf(
   name: EndpointName,
   request: FastifyRequest,
+  input: unknown,
 ): Retryable | null {
   const key = request.headers['idempotency-key'];
   return key && isRetryable(endpoints[name])
-    ? {key: String(key), request: [name, request.params, request.body]}
+    ? {key: String(key), request: [name, input]}
     : null;
 }
 
@@ -76,7 +78,8 @@ export function serveApi(
     }
 
     await spend(actions, user.userId);
-    const result = await writeOnce(user, retryableOf(name, request), context =>
+    const retryable = retryableOf(name, request, input);
+    const result = await writeOnce(user, retryable, context =>
       run(context, input),
     );
     return read ? read(user, result) : result;

@@ -38,7 +38,10 @@ const bodySpoilers = [
   ...['null', '[]', '"text"', '1e999', '\0', '{"__proto__":{"a":1}}'].map(
     body => () => ({body}),
   ),
-  () => ({body: '['.repeat(8000) + ']'.repeat(8000)}),
+  ({body, headers}) => ({
+    body: body.replace('{', `{"a":${'['.repeat(7500)}${']'.repeat(7500)},`),
+    headers: {...headers, 'idempotency-key': 'deep'},
+  }),
   ({body}) => ({body: body.slice(0, -1)}),
   ({body}) => ({body: body.replace(/:\d+/, ':1e999')}),
   ({body}) => ({body: body.padEnd(17_000)}),
