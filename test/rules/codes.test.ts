@@ -1,6 +1,7 @@
 import {
   codeFrom,
   codeLength,
+  homeAt,
   linkCodeSchema,
   postalLookupKeys,
   resetSchema,
@@ -69,4 +70,12 @@ test.each([
   ['sw1a 1aa', ['SW1A1AA']],
 ])('the postal code %j is looked up as %j', (typed, keys) => {
   expect(postalLookupKeys(typed)).toEqual(keys);
+});
+
+test('a home is its postal code’s place, or wholly empty', () => {
+  const place = {code: '60622', place: 'Chicago', lat: 41.9, lng: -87.68};
+  expect([place, null].map(homeAt)).toEqual([
+    {homePostalCode: '60622', homeLat: 41.9, homeLng: -87.68},
+    {homePostalCode: null, homeLat: null, homeLng: null},
+  ]);
 });

@@ -1,5 +1,6 @@
 import {
   announceProblem,
+  groupBySeries,
   newEventFrom,
   planStarts,
   seriesDates,
@@ -94,4 +95,12 @@ describe('a weekly series', () => {
       clockAt('02:30', '2027-03-21'),
     ]);
   });
+});
+
+test('a series’ dates are grouped, and other events stay alone', () => {
+  const [a, b, c, d] = ['weekly', null, 'weekly', null].map((seriesId, id) => ({
+    id,
+    seriesId,
+  }));
+  expect(groupBySeries([a, b, c, d])).toEqual([[a, c], [b], [d]]);
 });

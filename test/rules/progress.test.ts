@@ -4,6 +4,7 @@ import {
   levelAt,
   levelProgress,
   milestoneNotices,
+  nextTier,
   pointKinds,
 } from '@turnout/contract';
 import fc from 'fast-check';
@@ -132,4 +133,13 @@ describe('advancing', () => {
       }),
     );
   });
+});
+
+test.each([
+  [999, 'bronze'],
+  [1000, 'silver'],
+  [19_999, 'gold'],
+  [20_000, undefined],
+])('after %i points comes %s', (points, tier) => {
+  expect(nextTier(points)).toBe(tier);
 });

@@ -1,4 +1,9 @@
-import {countCharacters, multiLine, singleLine} from '@turnout/contract';
+import {
+  countCharacters,
+  matchesMidWord,
+  multiLine,
+  singleLine,
+} from '@turnout/contract';
 import fc from 'fast-check';
 
 const length = {min: 2, max: 30};
@@ -79,3 +84,8 @@ test.each([
     );
   },
 );
+
+test('two letters must start a word, bar in scripts written without spaces', () => {
+  const searches = ['an', 'ан', 'ana', '小龙', 'さく', '민준'];
+  expect(searches.filter(matchesMidWord)).toEqual(searches.slice(2));
+});
