@@ -56,7 +56,6 @@ test('a six-week series is created, filled, queued for, moved and cut short by a
     await button(anasPhone, 'Unregister').click();
     await button(anasPhone.getByRole('dialog'), 'Unregister').click();
     await expect(button(anasPhone, 'Cleo')).toBeVisible();
-    await cleosPhone.reload();
     await expect(
       cleosPhone.getByText('You’re going', {exact: true}),
     ).toBeVisible();

@@ -31,18 +31,18 @@ test('a free slot becomes an event with a title and two taps', async ({
   town,
   openAs,
 }) => {
-  const {host, venue} = await hostedGame(town, {start: at('14:45')});
+  const {host, venue} = await hostedGame(town, {start: at('22:45')});
   const page = await openAs(host, `/venues/${venue.id}`);
 
-  await button(page, /^Free · host 14:00–14:45/).click();
-  await expect(startField(page)).toHaveText('Today, 14:00');
+  await button(page, /^Free · host 22:00–22:45/).click();
+  await expect(startField(page)).toHaveText('Today, 22:00');
   await page.keyboard.type('Lunch game');
   await button(page, 'Create event').click();
 
   await expect(heading(page, 'Lunch game')).toBeVisible();
   await expect(button(page, 'Invite people')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(button(page, 'Lunch game, 14:00–14:45')).toBeInViewport();
+  await expect(button(page, 'Lunch game, 22:00–22:45')).toBeInViewport();
 });
 
 test('Sunday 23:00 is drawn on Monday for 120 minutes, and not for 60', async ({

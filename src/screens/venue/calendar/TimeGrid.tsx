@@ -1,6 +1,6 @@
 import type {Venue} from '@turnout/contract';
 import {useLayoutEffect, useRef, useState, type ReactElement} from 'react';
-import {ScrollView, View} from 'react-native';
+import {Platform, ScrollView, View} from 'react-native';
 import {pageScrolling} from '../../../components/layout/pageScrolling';
 import {Text} from '../../../components/Text';
 import {formatInstant, formatTime} from '../../../utils/formatTime';
@@ -47,7 +47,9 @@ function ScaledGrid({
       ref={scroller}
       {...pageScrolling}
       showsVerticalScrollIndicator={false}
-      onContentSizeChange={() => scroller.current?.scrollTo(opening)}
+      onContentSizeChange={Platform.select({
+        native: () => scroller.current?.scrollTo(opening),
+      })}
       contentContainerStyle={{paddingVertical: OVERHANG_MIN * scale + 6}}>
       <View style={{height: grid.length * scale, marginRight: endPadding}}>
         {grid.hours.map((hour, index) => (
