@@ -20,11 +20,13 @@ interface GridRequest {
   values: number[];
 }
 
+export const clusterCacheMs = 5000;
+
 // Counting a country's venues is slow enough to starve the street views, and
 // the answer is the same for everyone.
 const recentGrids = new LRUCache<string, JsonText, GridRequest>({
   max: 1000,
-  ttl: 5000,
+  ttl: clusterCacheMs,
   fetchMethod: async (_key, _stale, {context: request}) =>
     (await readGrid(request.context, request.values)) ?? undefined,
 });
