@@ -8,6 +8,7 @@ import {createPhoneDevice} from '../../../src/device/phone/createPhoneDevice';
 // Loaded here, so that no test's time goes on compiling it.
 import '../../../src/navigation/MemberApp';
 import {setPendingLink} from '../../../src/store/pendingLink';
+import {queryClient} from '../../../src/store/queryCache';
 import {setSessionToken} from '../../../src/store/session';
 
 const settings = {apiUrl: 'https://turnout.test', hasMap: true};
