@@ -29,11 +29,7 @@ interface NearbyRowProps {
   note?: string;
 }
 
-export const NearbyRow = memo(function NearbyRow({
-  row,
-  origin,
-  note,
-}: NearbyRowProps): ReactElement {
+function RowContent({row, origin, note}: NearbyRowProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   // Nobody is at the middle of the country, so a distance from it says nothing.
@@ -72,4 +68,10 @@ export const NearbyRow = memo(function NearbyRow({
         <SectionHeader title={titleOf(row)} note={note} className="pt-1" />
       );
   }
-});
+}
+
+// Every pan makes the rows anew, though most of them say what they said before.
+export const NearbyRow = memo(
+  RowContent,
+  (a, b) => JSON.stringify(a) === JSON.stringify(b),
+);

@@ -46,7 +46,7 @@ export function useListProps(
         note={index === 0 ? t('map.list.inView', {count}) : undefined}
       />
     ),
-    // Every pan redraws the rows that are mounted, so few are.
+    // A pan can replace every row that is mounted, so few are.
     windowSize: 5,
     ListHeaderComponent:
       nearby.read.isError && rows.length > 0 ? <OutOfDate {...nearby} /> : null,

@@ -9,7 +9,9 @@ import {i18n} from '../../../../translations';
 import type {MapMarker} from '../../../device/map';
 import {metresPerPoint} from '../geometry';
 import {ClusterPin, EventPin, OwnPosition, VenuePin} from './pictures';
-import {PIN_SPACING, type Spot} from './spots';
+import type {Spot} from './spots';
+
+const PIN_RADIUS = 20;
 
 const layers = {bottom: 0, venue: 1, finished: 2, event: 3, cluster: 4, top: 5};
 
@@ -79,7 +81,7 @@ export function ownMarker(
   pins: MapMarker[],
   zoom: number,
 ): MapMarker {
-  const pinRadius = (PIN_SPACING / 2) * metresPerPoint(lat, zoom);
+  const pinRadius = PIN_RADIUS * metresPerPoint(lat, zoom);
   const isOnPin = pins.some(
     ({position}) => metresBetween(position, {lat, lng}) < pinRadius,
   );

@@ -3,7 +3,7 @@ import type {MapCamera} from '../../../device/map';
 import {metresPerPoint} from '../geometry';
 
 /** Pins nearer to each other than this many points would cover each other. */
-export const PIN_SPACING = 40;
+export const PIN_SPACING = 46;
 const STREET_ZOOM = 16;
 const MOST_VENUES_IN_A_PIN = 3;
 /** How far from the middle a cluster's venues land once it has been opened. */
