@@ -1,15 +1,17 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import type {ApiError, IncomingInvitation} from '@turnout/contract';
+import {useEveryPage} from './api/useEveryPage';
 import {usePages, type Pages} from './api/usePages';
 import {refreshReads, sendWrite, useWrite, type Write} from './api/useWrite';
 import {useServices} from './useServices';
 
+export function useMyInvitations(): Pages<IncomingInvitation> {
+  // The dates of one series can lie on different pages.
+  return useEveryPage(usePages('listMyInvitations', {query: {}}));
+}
+
 // An answer takes its own button off the screen, so each hook is told up front
 // what to do on success.
-
-export function useMyInvitations(): Pages<IncomingInvitation> {
-  return usePages('listMyInvitations', {query: {}});
-}
 
 export function useAccept(
   id: string,

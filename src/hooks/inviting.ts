@@ -7,8 +7,8 @@ import {
   type Input,
   type SentInvitation,
 } from '@turnout/contract';
-import {useEffect} from 'react';
 import {useDebounce} from 'use-debounce';
+import {useEveryPage} from './api/useEveryPage';
 import {usePages, type Pages} from './api/usePages';
 import {useRead, type Read} from './api/useRead';
 import {useWrite, type Write} from './api/useWrite';
@@ -62,19 +62,9 @@ export function useInvite(id: string): Write<'invite', InviteRequest> {
   return useWrite('invite', (body: InviteRequest) => ({params: {id}, body}));
 }
 
-/** Loads every page, since the answers are counted and grouped. */
 export function useAnswers(id: string): Pages<SentInvitation> {
-  const answers = usePages('listAnswers', {
-    params: {id},
-    query: {limit: limits.pageSize.max},
-  });
-  const {data, hasNextPage, isFetching, isError, fetchNextPage} = answers;
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) {
-      void fetchNextPage();
-    }
-  }, [data, hasNextPage, isFetching, isError, fetchNextPage]);
-  return answers;
+  const query = {limit: limits.pageSize.max};
+  return useEveryPage(usePages('listAnswers', {params: {id}, query}));
 }
 
 export function useNudge(id: string): Write<'nudgeInvitation'> {

@@ -43,7 +43,7 @@ export function AnswerRow({
           person={to}
           subtitle={sentBy}
           trailing={null}
-          className="grow basis-40"
+          className="grow basis-32"
           onPress={() => onOpen(to)}
         />
         {answer === 'no_answer' && onTakeBack && (

@@ -1,53 +1,15 @@
 import {isFull} from '@turnout/contract';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {showToast} from '../../../components/feedback/showToast';
 import {useAnswerAll} from '../../../hooks/invitations';
+import {ConfirmWriteSheet} from '../../shared/ConfirmWriteSheet';
 import {FoldedRows} from '../FoldedRows';
 import type {InvitedDates} from './cards';
 import {DateReply} from './DateReply';
 import {InvitedBy} from './InvitedBy';
-import {ReplyButtons, type Reply} from './ReplyButtons';
-
-function useSeriesReply(dates: InvitedDates): Reply {
-  const {t} = useTranslation();
-  const ids = dates.map(({id}) => id);
-  const accept = useAnswerAll('acceptInvitation', (count, asked) =>
-    showToast({
-      tone: count > 0 ? 'success' : 'info',
-      title: t('inviting.series.accepted', {count}),
-      detail:
-        count < asked.length
-          ? t('inviting.series.leftFull', {count: asked.length - count})
-          : undefined,
-    }),
-  );
-  const decline = useAnswerAll('declineInvitation', () =>
-    showToast({tone: 'info', title: t('inviting.reply.declined')}),
-  );
-  const buttonFor = (
-    label: string,
-    write: typeof accept,
-    other: typeof accept,
-  ): Reply['no'] => ({
-    label,
-    loading: write.isPending,
-    disabled: other.isPending,
-    onPress() {
-      other.reset();
-      write.mutate(ids);
-    },
-  });
-
-  return {
-    yes: dates.every(({event}) => isFull(event))
-      ? null
-      : buttonFor(t('inviting.series.acceptAll'), accept, decline),
-    no: buttonFor(t('inviting.series.declineAll'), decline, accept),
-    error: accept.error ?? decline.error,
-  };
-}
+import {ReplyButtons} from './ReplyButtons';
 
 export function SeriesReply({dates}: {dates: InvitedDates}): ReactElement {
   const {t} = useTranslation();
@@ -65,7 +27,54 @@ export function SeriesReply({dates}: {dates: InvitedDates}): ReactElement {
           ))}
         </FoldedRows>
       </View>
-      <ReplyButtons {...useSeriesReply(dates)} />
+      <ReplyToAll dates={dates} />
+    </>
+  );
+}
+
+function ReplyToAll({dates}: {dates: InvitedDates}): ReactElement {
+  const {t} = useTranslation();
+  const [isAsking, setAsking] = useState(false);
+  const ids = dates.map(({id}) => id);
+  const decline = useAnswerAll('declineInvitation', () =>
+    showToast({tone: 'info', title: t('inviting.reply.declined')}),
+  );
+  const accept = useAnswerAll('acceptInvitation', (count, asked) => {
+    const full = asked.length - count;
+    showToast({
+      tone: count > 0 ? 'success' : 'info',
+      title: t('inviting.series.accepted', {count}),
+      detail: full > 0 ? t('inviting.series.leftFull', {count: full}) : '',
+    });
+  });
+  const yes = {
+    label: t('inviting.series.acceptAll'),
+    loading: accept.isPending,
+    onPress: () => accept.mutate(ids),
+  };
+  const no = {
+    label: t('inviting.series.declineAll'),
+    disabled: accept.isPending,
+    onPress: () => setAsking(true),
+  };
+
+  return (
+    <>
+      <ReplyButtons
+        yes={dates.every(({event}) => isFull(event)) ? null : yes}
+        no={no}
+        error={accept.error}
+      />
+      <ConfirmWriteSheet
+        destructive
+        open={isAsking}
+        title={t('inviting.series.declineTitle', {count: dates.length})}
+        message={t('inviting.series.declineMessage')}
+        confirmLabel={no.label}
+        write={decline}
+        onConfirm={() => decline.mutate(ids)}
+        onClose={() => setAsking(false)}
+      />
     </>
   );
 }

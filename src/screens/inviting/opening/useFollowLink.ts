@@ -1,4 +1,8 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {
+  StackActions,
+  useIsFocused,
+  useNavigation,
+} from '@react-navigation/native';
 import type {ApiError} from '@turnout/contract';
 import {useEffect, useEffectEvent} from 'react';
 import {useOpenLink} from '../../../hooks/inviteLinks';
@@ -20,21 +24,33 @@ interface FollowedLink {
 export function useFollowLink(code: string): FollowedLink {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const {mutate, error} = useOpenLink();
+  const isFocused = useIsFocused();
+  const {mutate, data, error, isPending} = useOpenLink();
 
   const follow = (): void =>
     mutate(code, {
-      onSuccess: ({eventId}) =>
-        navigation.dispatch(StackActions.replace('Event', {eventId})),
       onError: refusal => isVerdict(refusal) && forgetInviteLink(code),
     });
-  const followUnlessJudged = useEffectEvent(() => isVerdict(error) || follow());
+  const followIfUnanswered = useEffectEvent(() => {
+    if (!data && !isPending && !isVerdict(error)) {
+      follow();
+    }
+  });
 
   useEffect(() => {
     if (!isOffline) {
-      followUnlessJudged();
+      followIfUnanswered();
     }
   }, [isOffline]);
+
+  useEffect(() => {
+    // A screen that has opened over this one must not be the one replaced.
+    if (data && isFocused) {
+      navigation.dispatch(
+        StackActions.replace('Event', {eventId: data.eventId}),
+      );
+    }
+  }, [data, isFocused, navigation]);
 
   // Going on or back removes the screen. A 401 or a restart does not.
   useEffect(

@@ -1,18 +1,7 @@
 import type {Candidate} from '@turnout/contract';
-import Fuse from 'fuse.js';
 import type {NameSearch} from '../../../hooks/inviting';
+import {fuzzySearch} from '../../../utils/fuzzySearch';
 import {without} from './selection';
-
-/** Closest first. Namesakes keep their order, which is by games together. */
-function ranked(people: Candidate[], typed: string): Candidate[] {
-  const index = new Fuse(people, {
-    keys: ['displayName'],
-    ignoreDiacritics: true,
-    ignoreFieldNorm: true,
-    threshold: 0.3,
-  });
-  return index.search(typed.trim().replace(/\s+/g, ' ')).map(({item}) => item);
-}
 
 interface Matches {
   teammates: Candidate[];
@@ -25,7 +14,8 @@ export function matchesFor(
   teammates: Candidate[],
   {found, isSearching}: Pick<NameSearch, 'found' | 'isSearching'>,
 ): Matches {
-  const close = ranked([...teammates, ...without(found, teammates)], typed);
+  const known = [...teammates, ...without(found, teammates)];
+  const close = fuzzySearch(known, 'displayName', typed);
   // The server folds more letters than Fuse does, such as Æ to AE.
   const all = isSearching ? close : [...close, ...without(found, close)];
   return {
