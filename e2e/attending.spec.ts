@@ -1,11 +1,10 @@
 import {readFile} from 'node:fs/promises';
 import {at} from '../test/support/chicago';
 import {homeGame, hostedGame} from '../test/support/scenes';
+import {button} from './support/controls';
 import {positionNear, standAt} from './support/position';
 import {expect, test} from './support/test';
 
-const button = (within, name) =>
-  within.getByRole('button', {name, exact: true});
 const confirm = (page, name) => button(page.getByRole('dialog'), name).click();
 
 test('acceptance 2, full event: Register says "Event full" and offers the waiting list', async ({

@@ -1,5 +1,6 @@
 import {at} from '../test/support/chicago';
 import {hostedGame} from '../test/support/scenes';
+import {button} from './support/controls';
 import {expect, test} from './support/test';
 
 test.use({withMap: true});
@@ -18,7 +19,7 @@ test('the core job: a new user finds a game on the map, plays, and rises a level
     durationMin: 240,
   });
   const page = await openAs(null, '/sign-up');
-  const press = name => page.getByRole('button', {name, exact: true}).click();
+  const press = name => button(page, name).click();
   const pickOnMap = async name => {
     await press('Wicker Park Court, 2 activities');
     await page.getByRole('dialog').getByRole('button', {name}).click();

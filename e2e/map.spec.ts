@@ -1,9 +1,8 @@
 import {at, fixNear, wickerPark} from '../test/support/chicago';
 import {hostedGame} from '../test/support/scenes';
+import {button} from './support/controls';
 import {expect, test} from './support/test';
 
-const button = (within, name) =>
-  within.getByRole('button', {name, exact: true});
 const chip = (page, name) => page.getByRole('checkbox', {name, exact: true});
 
 function addVenueNorth(town, name, metres) {
