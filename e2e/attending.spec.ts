@@ -1,11 +1,9 @@
 import {readFile} from 'node:fs/promises';
 import {at} from '../test/support/chicago';
 import {homeGame, hostedGame} from '../test/support/scenes';
-import {button} from './support/controls';
+import {button, confirm} from './support/controls';
 import {positionNear, standAt} from './support/position';
 import {expect, test} from './support/test';
-
-const confirm = (page, name) => button(page.getByRole('dialog'), name).click();
 
 test('acceptance 2, full event: Register says "Event full" and offers the waiting list', async ({
   town,
