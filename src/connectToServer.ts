@@ -3,6 +3,7 @@ import {callAsUser} from './hooks/api/callAsUser';
 import type {Api} from './services/Api';
 import {createServerClock, type Clock} from './services/Clock';
 import {createHttpApi} from './services/httpApi';
+import {useClockOffset} from './store/clockOffset';
 import {useSession} from './store/session';
 
 export interface ServerConnection {
@@ -27,7 +28,7 @@ export function createPushBackend(api: Api, serverUrl: string): PushBackend {
 
 /** The services that come from our server, for an entry point to hand in. */
 export function connectToServer(serverUrl: string): ServerConnection {
-  const clock = createServerClock();
+  const clock = createServerClock(useClockOffset);
   const api = createHttpApi({
     serverUrl,
     onResponse: ({headers}) => clock.setBy(headers.date),

@@ -1,3 +1,5 @@
+import type {StoreApi} from 'zustand';
+
 export interface Clock {
   now(): Date;
 }
@@ -7,18 +9,22 @@ export interface ServerClock extends Clock {
   setBy(httpDate: string): void;
 }
 
+export interface ClockOffset {
+  /** How far the server's clock is ahead of the device's. */
+  offsetMs: number;
+}
+
 // The header has whole seconds and takes a while to arrive.
 const TOLERANCE_MS = 5000;
 
 /** Follows the server, whose clock the rules read, when the device's is wrong. */
-export function createServerClock(): ServerClock {
-  let offsetMs = 0;
+export function createServerClock(store: StoreApi<ClockOffset>): ServerClock {
   return {
-    now: () => new Date(Date.now() + offsetMs),
+    now: () => new Date(Date.now() + store.getState().offsetMs),
     setBy(httpDate) {
       const measured = Date.parse(httpDate) - Date.now();
-      if (Math.abs(measured - offsetMs) > TOLERANCE_MS) {
-        offsetMs = measured;
+      if (Math.abs(measured - store.getState().offsetMs) > TOLERANCE_MS) {
+        store.setState({offsetMs: measured});
       }
     },
   };

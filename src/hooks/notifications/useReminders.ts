@@ -6,18 +6,15 @@ import {remindersFor} from './localNotifications';
 /** Replaces the device's check-in reminders whenever the activities are read. */
 export function useReminders(): void {
   const {clock, device} = useServices();
-  const {data, dataUpdatedAt, isSuccess, isFetchedAfterMount} =
-    useActivities('upcoming');
-  // Not a stored copy: the server's time is unknown until it has answered.
-  const synced = isSuccess && isFetchedAfterMount ? data : null;
+  const {data, dataUpdatedAt} = useActivities('upcoming');
 
   useEffect(() => {
-    if (synced) {
+    if (data) {
       const deviceLeadMs = Date.now() - clock.now().getTime();
       // After a refusal by the system, the next sync tries again.
       device.alerts
-        .setReminders(remindersFor(synced, deviceLeadMs))
+        .setReminders(remindersFor(data, deviceLeadMs))
         .catch(() => null);
     }
-  }, [synced, dataUpdatedAt, clock, device]);
+  }, [data, dataUpdatedAt, clock, device]);
 }
