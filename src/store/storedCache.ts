@@ -6,8 +6,10 @@ import {
   type PersistedClient,
   type PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
+import {queryClient} from './queryCache';
 import {useSession} from './session';
 
+const STORAGE_KEY = 'turnout.cache';
 /** Raise this when an answer changes shape, so that old ones are dropped. */
 const CACHE_FORMAT = 1;
 const STORED_QUERIES = 120;
@@ -47,7 +49,7 @@ export function persistenceFor(
 ): PersistQueryClientProviderProps['persistOptions'] {
   return {
     persister: createAsyncStoragePersister({
-      key: 'turnout.cache',
+      key: STORAGE_KEY,
       storage: storageFor(token),
       serialize: serializeNewest,
       retry: removeOldestQuery,
@@ -59,4 +61,12 @@ export function persistenceFor(
         state.data !== undefined && !meta?.fleeting,
     },
   };
+}
+
+/** Forgets every answer that no screen is showing. */
+export async function dropUnusedAnswers(): Promise<void> {
+  await AsyncStorage.removeItem(STORAGE_KEY);
+  queryClient.removeQueries({
+    predicate: query => query.getObserversCount() === 0,
+  });
 }
