@@ -13,9 +13,20 @@ interface BrowserAlerts extends AlertService {
 /** Alerts are toasts, which need no permission and last as long as the tab. */
 export function createBrowserAlerts(): BrowserAlerts {
   const taps = createChannel<string>();
+  const shownBodies = new Map<string, string>();
   let timers: ReturnType<typeof setTimeout>[] = [];
 
-  async function show({title, body, path}: LocalNotification): Promise<void> {
+  async function show({
+    id,
+    title,
+    body,
+    path,
+  }: LocalNotification): Promise<void> {
+    // A reminder comes from both the timer below and the server.
+    if (shownBodies.get(id) === body) {
+      return;
+    }
+    shownBodies.set(id, body);
     showToast({
       tone: 'info',
       title,
