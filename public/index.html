@@ -15,6 +15,6 @@
   </head>
   <body>
     <noscript>Turnout needs JavaScript. Turn it on and reload.</noscript>
-    <main id="root"></main>
+    <div id="root"></div>
   </body>
 </html>
