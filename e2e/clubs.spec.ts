@@ -1,7 +1,7 @@
 import {at, fixNear, wickerPark} from '../test/support/chicago';
 import {homeGame} from '../test/support/scenes';
 import {pickStart, titleField} from './hosting/steps';
-import {button, heading, tab} from './support/locators';
+import {button, heading, tab} from './support/controls';
 import {expect, test} from './support/test';
 
 test('acceptance check 10: a published home game reaches a follower as a push and as an item', async ({

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {inviteNotice} from '@turnout/contract';
 import {at, timeZone} from '../test/support/chicago';
 import {answer, hostedGame, remove} from '../test/support/scenes';
-import {button, heading, tab} from './support/locators';
+import {button, heading, tab} from './support/controls';
 import {expect, test} from './support/test';
 
 test('notifications are grouped by day, and marked read by a tap, singly or all at once', async ({

@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 import {homeGame, hostedGame} from '../../test/support/scenes';
-import {button, heading} from '../support/locators';
+import {button, heading} from '../support/controls';
 import {expect, test} from '../support/test';
 import {banner} from './steps';
 

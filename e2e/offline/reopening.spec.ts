@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 import {at} from '../../test/support/chicago';
 import {hostedGame} from '../../test/support/scenes';
-import {button, heading, tab} from '../support/locators';
+import {button, heading, tab} from '../support/controls';
 import {expect, test} from '../support/test';
 import {banner, lostRequests, untilStored} from './steps';
 

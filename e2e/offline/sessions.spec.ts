@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 import {password} from '../../test/support/Backend';
 import {hostedGame} from '../../test/support/scenes';
-import {button, tab} from '../support/locators';
+import {button, tab} from '../support/controls';
 import {expect, test} from '../support/test';
 import {banner, lostRequests, storedText, untilStored} from './steps';
 

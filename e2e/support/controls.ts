@@ -1,5 +1,9 @@
-export const button = (within, name) =>
-  within.getByRole('button', {name, exact: true});
+const byRole = role => (scope, name) =>
+  scope.getByRole(role, {name, exact: true});
+
+export const button = byRole('button');
+export const heading = byRole('heading');
+export const tab = byRole('tab');
 
 /** Presses a button of the open sheet. */
 export const confirm = (page, name) =>

@@ -1,6 +1,0 @@
-const byRole = role => (scope, name) =>
-  scope.getByRole(role, {name, exact: true});
-
-export const button = byRole('button');
-export const heading = byRole('heading');
-export const tab = byRole('tab');
