@@ -8,8 +8,11 @@ import './src/theme/browser.css';
 const {api, clock, pushBackend} = connectToServer(location.origin);
 
 async function loadMapStyles() {
-  const {mapStyleUrl} = await api.call('getConfig', {});
-  return mapStyleUrl && {light: mapStyleUrl, dark: mapStyleUrl};
+  const {mapStyleUrl: light, darkMapStyleUrl: dark} = await api.call(
+    'getConfig',
+    {},
+  );
+  return light && {light, dark: dark ?? light};
 }
 
 const device = createBrowserDevice({loadMapStyles, pushBackend});

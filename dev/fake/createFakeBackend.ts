@@ -40,6 +40,7 @@ export interface FakeBackend {
 const defaultConfig: AppConfig = {
   defaultCentre: {lat: 39.83, lng: -98.58},
   mapStyleUrl: null,
+  darkMapStyleUrl: null,
   termsUrl: null,
   privacyUrl: null,
 };

@@ -9,11 +9,19 @@ export async function startMapServer() {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
   const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  const style = JSON.stringify(demoMapStyles(origin).light);
+  const styles = demoMapStyles(origin);
 
   server.on('request', (request, response) => {
     response.setHeader('Access-Control-Allow-Origin', '*');
-    serveDemoMap(request, response, () => response.end(style));
+    serveDemoMap(request, response, () =>
+      response.end(JSON.stringify(styles[request.url.slice(1)])),
+    );
   });
-  return {styleUrl: `${origin}/style.json`, close: () => server.close()};
+  return {
+    settings: {
+      MAP_STYLE_URL: `${origin}/light`,
+      DARK_MAP_STYLE_URL: `${origin}/dark`,
+    },
+    close: () => server.close(),
+  };
 }

@@ -17,7 +17,7 @@ interface ServerFixtures {
   settings: Record<string, string>;
   /** An option: draw the demo map, which is slow without a graphics card. */
   withMap: boolean;
-  mapStyleUrl: string | undefined;
+  mapSettings: Record<string, string> | undefined;
   backend: Awaited<ReturnType<typeof openPostgresBackend>>;
   town: Town;
 }
@@ -40,19 +40,19 @@ export const test = base.extend<ServerFixtures, {migratedDatabaseUrl: string}>({
     {scope: 'worker'},
   ],
 
-  async mapStyleUrl({withMap}, use) {
+  async mapSettings({withMap}, use) {
     const mapServer = withMap ? await startMapServer() : undefined;
-    await use(mapServer?.styleUrl);
+    await use(mapServer?.settings);
     mapServer?.close();
   },
 
-  async backend({migratedDatabaseUrl, mapStyleUrl, settings}, use) {
+  async backend({migratedDatabaseUrl, mapSettings, settings}, use) {
     const port = await getPort({host: '127.0.0.1'});
     const environment = {
       DATABASE_URL: await createTestDatabase(migratedDatabaseUrl),
       PORT: String(port),
       PUBLIC_URL: `http://127.0.0.1:${port}`,
-      MAP_STYLE_URL: mapStyleUrl,
+      ...mapSettings,
       ...settings,
     };
     const backend = await openPostgresBackend(environment, webRoot);

@@ -58,6 +58,7 @@ export const settingsSchema = z.object({
   DEFAULT_LAT: z.coerce.number().min(-90).max(90).default(39.83),
   DEFAULT_LNG: z.coerce.number().min(-180).max(180).default(-98.58),
   MAP_STYLE_URL: webAddress.optional(),
+  DARK_MAP_STYLE_URL: webAddress.optional(),
   TERMS_URL: webAddress.optional(),
   PRIVACY_URL: webAddress.optional(),
 

@@ -100,6 +100,7 @@ export type PostalPlace = z.infer<typeof postalPlaceSchema>;
 export const appConfigSchema = z.object({
   defaultCentre: coordinatesSchema,
   mapStyleUrl: z.string().nullable(),
+  darkMapStyleUrl: z.string().nullable(),
   termsUrl: z.string().nullable(),
   privacyUrl: z.string().nullable(),
 });

@@ -9,9 +9,11 @@ function policyFor(settings: Settings): Record<string, string[]> {
   // Older Safari does not count the socket as 'self'.
   const socket = settings.PUBLIC_URL.replace(/^http/, 'ws');
   // A style names its own hosts for tiles, glyphs and sprites.
-  const map = settings.MAP_STYLE_URL
-    ? [new URL(settings.MAP_STYLE_URL).origin, 'https:']
-    : [];
+  const map = new Set(
+    [settings.MAP_STYLE_URL, settings.DARK_MAP_STYLE_URL].flatMap(style =>
+      style ? [new URL(style).origin, 'https:'] : [],
+    ),
+  );
   return {
     defaultSrc: [self],
     baseUri: [none],
