@@ -5,16 +5,17 @@ import {
   type ParsedInput,
 } from '@turnout/contract';
 import {sql} from 'kysely';
-import {leaveEvent} from '../attendance/seats';
+import {fillSeats} from '../attendance/seats';
 import type {UserContext} from '../context';
+import {anyOf} from '../db/expressions';
 import {cancelDates} from '../events/cancelEvent';
 import {lockEvents, selectEvents, type EventRow} from '../events/eventRows';
 import {requirePassword} from './passwords';
 
-type TiedEvent = EventRow & {holdsSeat: boolean};
+export const accountDeletionLock = sql`hashtext('account deletion')`;
 
 /** Events that the deletion changes, locked before the user as always. */
-async function lockTiedEvents({db, userId}: UserContext): Promise<TiedEvent[]> {
+function lockTiedEvents({db, userId}: UserContext): Promise<EventRow[]> {
   const joined = db
     .selectFrom('registrations')
     .select('eventId')
@@ -27,13 +28,34 @@ async function lockTiedEvents({db, userId}: UserContext): Promise<TiedEvent[]> {
     .selectFrom('invitations')
     .select('eventId')
     .where(eb => eb.or({fromUserId: userId, toUserId: userId}));
-  const events = await lockEvents(
+  return lockEvents(
     selectEvents(db).where('events.id', 'in', joined.union([hosted, invited])),
   );
+}
 
-  const seats = await joined.where('state', 'in', seatStates).execute();
-  const seated = new Set(seats.map(seat => seat.eventId));
-  return events.map(event => ({...event, holdsSeat: seated.has(event.id)}));
+/** All at once, as a long record holds thousands of seats. */
+async function giveUpSeats(context: UserContext): Promise<void> {
+  const {db, userId} = context;
+  const seats = await db
+    .deleteFrom('registrations')
+    .where('userId', '=', userId)
+    .where('state', 'in', seatStates)
+    .returning('eventId')
+    .execute();
+  const freed = anyOf(seats.map(seat => seat.eventId));
+  await db
+    .updateTable('events')
+    .set(eb => ({registeredCount: eb('registeredCount', '-', 1)}))
+    .where('id', '=', freed)
+    .execute();
+
+  const stillOn = await selectEvents(db)
+    .where('events.id', '=', freed)
+    .where('status', '=', 'scheduled')
+    .execute();
+  for (const event of stillOn) {
+    await fillSeats(context, event);
+  }
 }
 
 /** Free text may name its author. Titles stay, as other people's record. */
@@ -64,9 +86,7 @@ export async function deleteAccount(
   await requirePassword(context, body.password);
 
   // Deletions take turns, as two people's reach the rows they share from both ends.
-  await sql`select pg_advisory_xact_lock(hashtext('account deletion'))`.execute(
-    db,
-  );
+  await sql`select pg_advisory_xact_lock(${accountDeletionLock})`.execute(db);
   const tied = await lockTiedEvents(context);
   const calledOff = tied.filter(
     event => event.hostUserId === userId && phaseOf(event, now) === 'upcoming',
@@ -74,13 +94,7 @@ export async function deleteAccount(
   for (const dates of groupBySeries(calledOff)) {
     await cancelDates(context, dates, {reason: '', actorId: userId});
   }
-  for (const event of tied.filter(({holdsSeat}) => holdsSeat)) {
-    const status = calledOff.includes(event) ? 'cancelled' : event.status;
-    await leaveEvent(context, {...event, status}, userId, {
-      from: 'registered',
-      to: 'withdrawn',
-    });
-  }
+  await giveUpSeats(context);
   await eraseOwnWords(context);
   // Everything else that is theirs goes with the row.
   await db.deleteFrom('users').where('id', '=', userId).execute();

@@ -24,12 +24,13 @@ export function listActivities(
 
   const activities = db
     .selectFrom('events')
-    .innerJoin('venues', 'venues.id', 'venueId')
     .select([
       listedEventJson.as('event'),
       registrationJson(userId).as('registration'),
       organizedBy(userId).as('hosting'),
-      'allowsUserEvents',
+      sql<boolean>`(select allows_user_events from venues where id = venue_id)`.as(
+        'allowsUserEvents',
+      ),
       earningsJson(userId).as('points'),
     ])
     .where('events.id', 'in', joined.union(hosted))

@@ -41,7 +41,7 @@ function upcomingEvents(
   count: number,
 ): RawBuilder<ListedEvent | null> {
   return sql`(
-    select ${listedEventJson} from events join venues on venues.id = venue_id
+    select ${listedEventJson} from events
     where host_club_id = clubs.id and ${inRange(now, sql`'infinity'`)}
     order by start limit ${count})`;
 }

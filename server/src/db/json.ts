@@ -22,8 +22,10 @@ export const venueJson = sql<Venue>`json_build_object(${venueSummaryFields},
   'addressText', venues.address_text, 'clubId', venues.club_id,
   'allowsUserEvents', venues.allows_user_events)`;
 
-export const listedEventJson = sql<ListedEvent>`json_build_object(
-  ${eventSummaryFields}, 'venue', json_build_object(${venueSummaryFields}))`;
+/** Its venue is a subquery, which PostgreSQL puts off until a page is chosen. */
+export const listedEventJson = sql<ListedEvent>`json_build_object(${eventSummaryFields},
+  'venue', (select json_build_object(${venueSummaryFields})
+    from venues where venues.id = events.venue_id))`;
 
 /** Reads `users` under the name `person`. */
 export const personFields = sql`

@@ -26,7 +26,6 @@ export function listMyInvitations(
   const pending = db
     .selectFrom('invitations')
     .innerJoin('events', 'events.id', 'eventId')
-    .innerJoin('venues', 'venues.id', 'venueId')
     .select([
       ...invitationColumns,
       'batchId',

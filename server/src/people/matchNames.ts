@@ -9,9 +9,20 @@ export function findableBy(userId: string): RawBuilder<boolean> {
     and users.id not in ${blockedWith(userId)}`;
 }
 
+/** Two letters make a trigram only at the start of a word. */
+function holds(folded: string, literal: string): RawBuilder<boolean> {
+  if (!matchesMidWord(folded)) {
+    return sql`search_name like ${`% ${literal}%`}`;
+  }
+  const anywhere = sql<boolean>`search_name like ${`%${literal}%`}`;
+  return folded.length > 2
+    ? anywhere
+    : sql`${anywhere} and string_to_array(search_name, null) @> ${[...folded]}`;
+}
+
 /**
  * Names that start with the text, by btree, then names that hold it, by
- * trigrams. The latter are left unsorted, so the scan can stop early.
+ * trigrams or characters. The latter are left unsorted, so the scan can stop early.
  */
 export async function matchNames(
   {db, userId}: UserContext,
@@ -25,8 +36,6 @@ export async function matchNames(
   }
   const literal = folded.replace(/[\\%_]/g, '\\$&');
   const prefix = `${literal}%`;
-  // Two letters make a trigram only at the start of a word.
-  const within = matchesMidWord(folded) ? `%${literal}%` : `% ${literal}%`;
   const people = db.selectFrom('users').select('id').where(findableBy(userId));
 
   const found = await people
@@ -38,7 +47,7 @@ export async function matchNames(
   const others =
     room > 0
       ? await people
-          .where('searchName', 'like', within)
+          .where(holds(folded, literal))
           .where('searchName', 'not like', prefix)
           .limit(room)
           .execute()

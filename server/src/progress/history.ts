@@ -33,7 +33,6 @@ export function listPointEntries(
   const entries = db
     .selectFrom('pointEntries')
     .innerJoin('events', 'events.id', 'eventId')
-    .innerJoin('venues', 'venues.id', 'venueId')
     .select(['pointEntries.id', 'kind', 'amount', 'createdAt'])
     .select(listedEventJson.as('event'))
     .where('userId', '=', userId);

@@ -51,13 +51,15 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index users_name_prefix on users (search_name);
     create index users_name_trigrams on users using gin (search_name gin_trgm_ops);
+    create index users_name_characters on users using gin (string_to_array(search_name, null));
     create index users_suspended on users (id) where suspended;
     comment on column users.suspended is 'Set to true to lock the user out. The server then cancels the events they host.';
 
     create table sessions (
-      token_hash text primary key,
+      token_hash text not null,
       user_id uuid not null references users on delete cascade,
-      created_at timestamptz not null
+      created_at timestamptz not null,
+      primary key (token_hash) include (user_id)
     );
     create index on sessions (user_id);
 

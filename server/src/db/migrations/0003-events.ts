@@ -30,7 +30,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       constraint events_no_overlap
         exclude using gist (venue_id with =, tstzrange(start, ends_at) with &&)
         where (status <> 'cancelled') deferrable
-    );
+    )
+    -- With room on its page, a row's head count changes without touching an index.
+    with (fillfactor = 90);
     create index on events (venue_id, start);
     create index on events (host_user_id, start) where host_user_id is not null;
     create index on events (host_club_id, start) where host_club_id is not null;
@@ -48,7 +50,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       check_in_at timestamptz,
       check_out_at timestamptz,
       minutes integer check (minutes between 0 and 240),
-      primary key (event_id, user_id),
+      primary key (event_id, user_id) include (state, seq),
       check ((state in ('checked_in', 'completed')) = (check_in_at is not null)),
       check ((state = 'completed') = (minutes is not null))
     );
@@ -77,6 +79,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       created_at timestamptz not null,
       check (num_nonnulls(user_id, event_id) = 1)
     );
+    create index on reports (reporter_id);
+    create index on reports (user_id);
     comment on table reports is 'What users have reported: a person (user_id) or an event (event_id).';
     comment on column reports.handled is 'For the operator to tick off.';
   `.execute(db);
