@@ -15,7 +15,6 @@ buildSync({
   external: ['argon2', 'zipcodes'],
   platform: 'node',
   target: 'node20',
-  keepNames: true,
   sourcemap: true,
   sourcesContent: false,
   logLevel: 'warning',

@@ -9,6 +9,13 @@ export interface Clock {
   now(): Date;
 }
 
+export interface Session {
+  userId: string;
+  sessionHash: string;
+}
+
+export type FindSession = (token: string) => Promise<Session | undefined>;
+
 /** What one server process holds for as long as it runs. */
 export interface Resources {
   settings: Settings;
@@ -18,6 +25,7 @@ export interface Resources {
   db: Db;
   jobs: JobQueue;
   attempts: Attempts;
+  findSession: FindSession;
   /** Sends a batch of stored notifications to the sockets of every server. */
   push(batchId: string): void;
 }
@@ -32,10 +40,7 @@ export interface VisitorContext extends Context {
   address: string;
 }
 
-export interface UserContext extends VisitorContext {
-  userId: string;
-  sessionHash: string;
-}
+export type UserContext = VisitorContext & Session;
 
 export function openContext({clock, ...resources}: Resources): Context {
   return {...resources, now: clock.now(), afterCommit: effect => effect()};

@@ -1,5 +1,6 @@
 import {refuse} from '@turnout/contract';
 import type {FastifyInstance} from 'fastify';
+import {sessionFinder} from './accounts/sessions';
 import {tellFollowers} from './clubs/tellFollowers';
 import {openContext, type Clock, type Resources} from './context';
 import {openDb, openPool} from './db/connection';
@@ -64,6 +65,7 @@ export async function createServer({
     db,
     jobs,
     attempts: new Attempts(sidePool),
+    findSession: sessionFinder(db),
     push: sockets.push,
   };
 

@@ -1,12 +1,16 @@
 import {refuse} from '@turnout/contract';
-import type {Pool} from 'pg';
-import type {Context, UserContext, VisitorContext} from '../context';
+import DataLoader from 'dataloader';
+import {sql} from 'kysely';
+import type {
+  Context,
+  FindSession,
+  Session,
+  UserContext,
+  VisitorContext,
+} from '../context';
+import type {Db} from '../db/connection';
+import {prepared} from '../db/prepared';
 import {digest, randomToken} from '../secrets';
-
-export interface Session {
-  userId: string;
-  sessionHash: string;
-}
 
 export async function openSession(
   {db, now}: Context,
@@ -20,19 +24,28 @@ export async function openSession(
   return {token};
 }
 
-/** Never cached: a sign-out or suspension holds at once on every server. */
-export async function findSession(
-  pool: Pool,
-  token: string,
-): Promise<Session | undefined> {
-  const {rows} = await pool.query<Session>({
-    name: 'session',
-    text: `select user_id as "userId", token_hash as "sessionHash"
-      from sessions join users on users.id = user_id
-      where token_hash = $1 and not suspended`,
-    values: [digest(token)],
-  });
-  return rows[0];
+// The subquery hides the list's length, so that one plan serves every batch.
+const readSessions = prepared(
+  'sessions',
+  () => sql<Session>`
+    select user_id, token_hash as session_hash from sessions
+    where token_hash = any((select $1::text[])::text[])
+      and not exists (select from users where id = user_id and suspended)`,
+);
+
+/**
+ * Requests that arrive together share one query. Nothing is cached: a sign-out
+ * or suspension holds at once on every server.
+ */
+export function sessionFinder(db: Db): FindSession {
+  const loader = new DataLoader<string, Session | undefined>(
+    async hashes => {
+      const live = await readSessions(db, [hashes]);
+      return hashes.map(hash => live.find(row => row.sessionHash === hash));
+    },
+    {cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate},
+  );
+  return token => loader.load(digest(token));
 }
 
 export async function authenticate(
@@ -40,7 +53,7 @@ export async function authenticate(
   authorization = '',
 ): Promise<UserContext> {
   const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
-  const session = token && (await findSession(visitor.pool, token));
+  const session = token && (await visitor.findSession(token));
   return session ? {...visitor, ...session} : refuse('signed_out');
 }
 

@@ -1,6 +1,7 @@
 import {holdsSeat, nextInLine, type RegistrationState} from '@turnout/contract';
 import {sql} from 'kysely';
 import type {Context} from '../context';
+import {prepared} from '../db/prepared';
 import type {EventRow} from '../events/eventRows';
 import {notifyOfEvent} from '../notifications/notify';
 
@@ -11,6 +12,16 @@ export interface Move {
   to: RegistrationState;
 }
 
+const saveMove = prepared(
+  'move registration',
+  () => sql`
+    with counted as (update events set registered_count = registered_count + $4 where id = $1)
+    insert into registrations (event_id, user_id, state) values ($1, $2, $3)
+    on conflict (event_id, user_id) do update set
+      state = excluded.state, seq = excluded.seq,
+      check_in_at = null, check_out_at = null, minutes = null`,
+);
+
 /** Changes someone's state, and the event's head count with it. */
 export async function moveRegistration(
   {db}: Context,
@@ -19,13 +30,7 @@ export async function moveRegistration(
   {from, to}: Move,
 ): Promise<void> {
   const seats = Number(holdsSeat(to)) - Number(holdsSeat(from));
-  await sql`
-    with counted as (
-      update events set registered_count = registered_count + ${seats} where id = ${eventId})
-    insert into registrations (event_id, user_id, state) values (${eventId}, ${userId}, ${to})
-    on conflict (event_id, user_id) do update set
-      state = excluded.state, seq = excluded.seq,
-      check_in_at = null, check_out_at = null, minutes = null`.execute(db);
+  await saveMove(db, [eventId, userId, to, seats]);
 }
 
 /** However someone got their seat, that answers their invitation. */

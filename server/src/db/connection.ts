@@ -8,8 +8,22 @@ export type Db = Kysely<Tables>;
 // there. Unheard, the same error would end the process.
 function leaveToQueries(): void {}
 
+/** The statements to prepare, by their SQL. */
+export const statementNames = new Map<string, string>();
+
+/** pg prepares a statement that has a name, and Kysely cannot give it one. */
+class PreparingClient extends Client {
+  override query(query: unknown, ...rest: unknown[]): never {
+    const name = typeof query === 'string' && statementNames.get(query);
+    const named = name ? {name, text: query} : query;
+    // `never` stands for the result of whichever overload was called.
+    return Reflect.apply(super.query, this, [named, ...rest]) as never;
+  }
+}
+
 export function openPool(databaseUrl: string, size: number): Pool {
   return new Pool({
+    Client: PreparingClient,
     connectionString: databaseUrl,
     max: size,
     application_name: 'turnout',
@@ -17,6 +31,8 @@ export function openPool(databaseUrl: string, size: number): Pool {
     // Without probes, a database that vanishes with no goodbye is awaited forever.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
+    // Compiling a query takes far longer than running any of ours.
+    onConnect: client => client.query('set jit = off'),
   })
     .on('error', leaveToQueries)
     .on('connect', client => client.on('error', leaveToQueries));

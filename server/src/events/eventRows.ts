@@ -1,7 +1,8 @@
 import {refuse, type SeriesScope, type Standing} from '@turnout/contract';
-import type {Selectable, SelectQueryBuilder} from 'kysely';
+import {sql, type Selectable, type SelectQueryBuilder} from 'kysely';
 import type {Context, UserContext} from '../context';
 import type {Db} from '../db/connection';
+import {prepared} from '../db/prepared';
 import type {Tables} from '../db/tables';
 import {organizedBy, visibleTo} from './visibility';
 
@@ -48,34 +49,43 @@ export async function lockEvents(query: EventQuery): Promise<EventRow[]> {
   return events.sort((a, b) => a.start.getTime() - b.start.getTime());
 }
 
-/** To someone who may not see an event, it does not exist. */
-export async function viewEvent(
-  {db, userId}: UserContext,
-  id: string,
-): Promise<ViewedEvent> {
-  const row = await selectEvents(db)
+const viewer = sql<string>`$2::uuid`;
+const readViewed = prepared('view event', db =>
+  selectEvents(db)
     .leftJoin('registrations', join =>
       join
         .onRef('registrations.eventId', '=', 'events.id')
-        .on('registrations.userId', '=', userId),
+        .on('registrations.userId', '=', viewer),
     )
     .leftJoin('invitations', join =>
       join
         .onRef('invitations.eventId', '=', 'events.id')
-        .on('invitations.toUserId', '=', userId),
+        .on('invitations.toUserId', '=', viewer),
     )
     .select([
       'registrations.state as registration',
       'registrations.checkInAt',
       'invitations.state as invitation',
-      organizedBy(userId).as('isOrganizer'),
+      organizedBy(viewer).as('isOrganizer'),
     ])
-    .where('events.id', '=', id)
-    .where(visibleTo(userId))
-    .executeTakeFirst();
+    .where('events.id', '=', sql<string>`$1`)
+    .where(visibleTo(viewer)),
+);
+
+/** To someone who may not see an event, it does not exist. */
+export async function viewEvent(
+  {db, userId}: UserContext,
+  id: string,
+): Promise<ViewedEvent> {
+  const [row] = await readViewed(db, [id, userId]);
   const {registration, invitation, ...event} = row ?? refuse('not_found');
   return {...event, standing: {registration, invitation}};
 }
+
+const lockById = prepared(
+  'lock event',
+  () => sql`select from events where id = $1 for no key update`,
+);
 
 /**
  * Locks, then reads. One statement that did both would see the other tables as
@@ -85,12 +95,7 @@ export async function lockEvent(
   context: UserContext,
   id: string,
 ): Promise<ViewedEvent> {
-  await context.db
-    .selectFrom('events')
-    .select('id')
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .execute();
+  await lockById(context.db, [id]);
   return viewEvent(context, id);
 }
 

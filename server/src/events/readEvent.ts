@@ -9,7 +9,7 @@ import {
   personJson,
   venueJson,
 } from '../db/json';
-import {preparedJson, type JsonText} from '../db/preparedJson';
+import {preparedJson, type JsonText} from '../db/prepared';
 import {audienceOf} from './audience';
 import {organizedBy, seatStateList, visibleTo} from './visibility';
 
@@ -81,7 +81,7 @@ const readDetail = preparedJson(
       'myInvitation', ${myInvitation},
       'myPoints', ${earningsJson(reader)},
       'myClash', ${myClash}
-    )::text
+    )::text as json
     from events join venues on venues.id = events.venue_id,
       -- OFFSET 0 has this worked out once, not at each use.
       lateral (select ${organizedBy(reader)} as organizes offset 0) access
@@ -93,7 +93,7 @@ export async function readEvent(
   id: string,
 ): Promise<JsonText> {
   return (
-    (await readDetail(context, [id, context.userId])) ?? refuse('not_found')
+    (await readDetail(context.db, [id, context.userId])) ?? refuse('not_found')
   );
 }
 

@@ -5,7 +5,7 @@ import type {
   PublicEndpointName,
 } from '@turnout/contract';
 import type {UserContext, VisitorContext} from '../context';
-import type {JsonText} from '../db/preparedJson';
+import type {JsonText} from '../db/prepared';
 
 /** A value that becomes `Json` when serialised: a Date may stand for text. */
 export type Sendable<Json> = Json extends object

@@ -15,7 +15,7 @@ import {
   type UserContext,
   type VisitorContext,
 } from '../context';
-import {JsonText} from '../db/preparedJson';
+import {JsonText} from '../db/prepared';
 import {spend} from './attempts';
 import {describeApi} from './openApi';
 import type {Routes} from './Route';

@@ -2,6 +2,7 @@ import {refuse, type Endpoint} from '@turnout/contract';
 import {addHours} from 'date-fns/addHours';
 import {sql} from 'kysely';
 import {inTransaction, type UserContext} from '../context';
+import {prepared} from '../db/prepared';
 import {digest} from '../secrets';
 
 export interface Retryable {
@@ -19,11 +20,24 @@ export function isRetryable(endpoint: Endpoint): boolean {
  * One user's writes take turns. So a retry waits for its original, and limits
  * on a user (one check-in at a time, events hosted, invitations) cannot race.
  */
-async function takeTurn({db, userId}: UserContext): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${userId}, 0))`.execute(
-    db,
-  );
-}
+const takeTurn = prepared(
+  'take turn',
+  () => sql`select pg_advisory_xact_lock(hashtextextended($1, 0))`,
+);
+
+const findResult = prepared(
+  'find result',
+  () => sql<{requestHash: string; result: unknown}>`
+    select request_hash, result from request_results where user_id = $1 and key_hash = $2`,
+);
+
+// Selecting the user stores nothing if this very write deleted them.
+const keepResult = prepared(
+  'keep result',
+  () => sql`
+    insert into request_results (user_id, key_hash, request_hash, result, expires_at)
+    select id, $2, $3, $4, $5 from users where id = $1`,
+);
 
 async function replayOrWrite(
   context: UserContext,
@@ -33,11 +47,7 @@ async function replayOrWrite(
   const {db, userId, now} = context;
   const keyHash = digest(key);
   const requestHash = digest(JSON.stringify(request));
-  const earlier = await db
-    .selectFrom('requestResults')
-    .select(['requestHash', 'result'])
-    .where(eb => eb.and({userId, keyHash}))
-    .executeTakeFirst();
+  const [earlier] = await findResult(db, [userId, keyHash]);
   if (earlier) {
     return earlier.requestHash === requestHash
       ? earlier.result
@@ -45,11 +55,13 @@ async function replayOrWrite(
   }
 
   const result = await write(context);
-  // Selecting the user stores nothing if this very write deleted them.
-  await sql`
-    insert into request_results (user_id, key_hash, request_hash, result, expires_at)
-    select id, ${keyHash}, ${requestHash}, ${JSON.stringify(result)}, ${addHours(now, 24)}
-    from users where id = ${userId}`.execute(db);
+  await keepResult(db, [
+    userId,
+    keyHash,
+    requestHash,
+    JSON.stringify(result),
+    addHours(now, 24),
+  ]);
   return result;
 }
 
@@ -60,7 +72,7 @@ export function writeOnce(
   write: (context: UserContext) => Promise<unknown>,
 ): Promise<unknown> {
   return inTransaction(context, async transaction => {
-    await takeTurn(transaction);
+    await takeTurn(transaction.db, [context.userId]);
     return retryable
       ? replayOrWrite(transaction, retryable, write)
       : write(transaction);

@@ -3,7 +3,8 @@ import type {SocketEvents} from '@turnout/contract';
 import type {FastifyInstance} from 'fastify';
 import type {Pool} from 'pg';
 import {Server, type Socket} from 'socket.io';
-import {findSession} from '../accounts/sessions';
+import {sessionFinder} from '../accounts/sessions';
+import type {FindSession} from '../context';
 import {withOwnListener, type Db} from '../db/connection';
 import {anyOf} from '../db/expressions';
 import {notificationJson} from './json';
@@ -55,9 +56,12 @@ async function deliverHere(
 }
 
 /** Resolves to the reason if the socket is refused. Anyone may send anything. */
-async function admit(pool: Pool, socket: Socket): Promise<Error | undefined> {
+async function admit(
+  findSession: FindSession,
+  socket: Socket,
+): Promise<Error | undefined> {
   const token: unknown = socket.handshake.auth.token;
-  const session = typeof token === 'string' && (await findSession(pool, token));
+  const session = typeof token === 'string' && (await findSession(token));
   if (!session) {
     return new Error('signed_out');
   }
@@ -78,8 +82,9 @@ export function openSockets(app: FastifyInstance, db: Db, pool: Pool): Sockets {
     maxHttpBufferSize: 4096,
   });
 
+  const findSession = sessionFinder(db);
   io.use((socket, next) => {
-    admit(pool, socket).then(next, () => next(new Error('unavailable')));
+    admit(findSession, socket).then(next, () => next(new Error('unavailable')));
   });
 
   const deliver = (batchId: string): void =>

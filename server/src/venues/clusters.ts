@@ -2,7 +2,8 @@ import {clusterGrid, type Bounds} from '@turnout/contract';
 import {sql} from 'kysely';
 import {LRUCache} from 'lru-cache';
 import type {Context} from '../context';
-import {preparedJson, type JsonText} from '../db/preparedJson';
+import type {Db} from '../db/connection';
+import {preparedJson, type JsonText} from '../db/prepared';
 import {inViewport, viewportValues} from './viewport';
 
 const readGrid = preparedJson(
@@ -12,11 +13,11 @@ const readGrid = preparedJson(
       select json_build_object('lat', avg(lat), 'lng', avg(lng), 'count', count(*))
       from venues where ${inViewport}
       group by floor(lat / $7), floor(lng / $7)
-    ))::text`,
+    ))::text as json`,
 );
 
 interface GridRequest {
-  context: Context;
+  db: Db;
   values: number[];
 }
 
@@ -27,16 +28,15 @@ export const clusterCacheMs = 5000;
 const recentGrids = new LRUCache<string, JsonText, GridRequest>({
   max: 1000,
   ttl: clusterCacheMs,
-  fetchMethod: async (_key, _stale, {context: request}) =>
-    (await readGrid(request.context, request.values)) ?? undefined,
+  fetchMethod: (_key, _stale, {context: {db, values}}) => readGrid(db, values),
 });
 
 export function readClusters(
-  context: Context,
+  {db, settings}: Context,
   view: Bounds,
 ): Promise<JsonText> {
   const {cell, bounds} = clusterGrid(view);
   const values = [...viewportValues(bounds), cell];
-  const key = [context.settings.DATABASE_URL, ...values].join();
-  return recentGrids.forceFetch(key, {context: {context, values}});
+  const key = [settings.DATABASE_URL, ...values].join();
+  return recentGrids.forceFetch(key, {context: {db, values}});
 }

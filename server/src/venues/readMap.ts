@@ -7,7 +7,7 @@ import {
 import {sql} from 'kysely';
 import type {UserContext} from '../context';
 import {eventSummaryFields, venueSummaryFields} from '../db/json';
-import {preparedJson, type JsonText} from '../db/preparedJson';
+import {preparedJson, type JsonText} from '../db/prepared';
 import {visibleTo} from '../events/visibility';
 import {readClusters} from './clusters';
 import {inRange} from './eventsInRange';
@@ -32,7 +32,7 @@ const readPins = preparedJson(
     select json_build_object('clusters', '[]'::json, 'venues', array(
       select json_build_object(${venueSummaryFields}, 'events', ${events})
       from in_view venues
-    ))::text
+    ))::text as json
     where (select count(*) from in_view) <= ${sql.lit(limits.mapVenues)}`,
 );
 
@@ -43,5 +43,5 @@ export async function getMap(
   const {from, to} = resolveRange(query, context.now);
   const wanted = query.categories.length > 0 ? query.categories : categories;
   const values = [...viewportValues(query), from, to, wanted, context.userId];
-  return (await readPins(context, values)) ?? readClusters(context, query);
+  return (await readPins(context.db, values)) ?? readClusters(context, query);
 }
