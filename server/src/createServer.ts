@@ -10,6 +10,7 @@ import {createHttpServer} from './http/createHttpServer';
 import {serveApi} from './http/serveApi';
 import {serveWebApp} from './http/serveWebApp';
 import {Mailer} from './mail/Mailer';
+import {copyNotice} from './notifications/copyNotice';
 import {openSockets} from './notifications/sockets';
 import {assetSources} from './pages/assetSources';
 import {servePages} from './pages/servePages';
@@ -71,6 +72,7 @@ export async function createServer({
 
   await jobs.start();
   jobs.work('clubNews', job => tellFollowers(openContext(resources), job));
+  jobs.work('crowdNews', job => copyNotice(openContext(resources), job));
   jobs.work('mail', job => mailer.deliver(openContext(resources), job));
   const dueWork = startDueWork(resources);
 

@@ -43,6 +43,7 @@ export async function openPostgresBackend(environment = {}, webRoot?) {
     async runDueWork() {
       await server.runDueWork();
       await untilDrained(resources.pool, 'clubNews');
+      await untilDrained(resources.pool, 'crowdNews');
     },
     async mailTo(email) {
       await untilDrained(resources.pool, 'mail');

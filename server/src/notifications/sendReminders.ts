@@ -22,12 +22,8 @@ async function remind(context: Context, event: EventRow): Promise<void> {
   const notice = {type: 'reminder' as const, event: noticedEvent(event)};
   await notify(
     context,
-    registrants.map(({userId}) => ({
-      userId,
-      actorId: null,
-      targetId: event.id,
-      notice,
-    })),
+    registrants.map(({userId}) => userId),
+    {actorId: null, targetId: event.id, notice},
   );
 }
 

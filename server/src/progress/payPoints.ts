@@ -45,7 +45,7 @@ async function payOne(
       .execute();
   }
   for (const milestone of milestoneNotices(gains)) {
-    await notify(context, [{...milestone, userId, actorId: null}]);
+    await notify(context, [userId], {...milestone, actorId: null});
   }
 }
 

@@ -13,10 +13,11 @@ export interface Jobs {
     | {kind: 'confirmation' | 'reset'; userId: string}
     | {kind: 'notice'; userId: string; notificationId: string};
   clubNews: {eventId: string; authorId: string; dates: number};
+  crowdNews: {batchId: string; userIds: string[]};
 }
 export type JobName = keyof Jobs;
 
-const jobNames: JobName[] = ['mail', 'clubNews'];
+const jobNames: JobName[] = ['mail', 'clubNews', 'crowdNews'];
 
 // A killed worker's jobs come back when they expire, so expiry is short.
 export const jobExpirySeconds = 60;
