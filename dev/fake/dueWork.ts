@@ -1,8 +1,9 @@
-import {isCheckInOpen, phaseOf} from '@turnout/contract';
+import {groupBySeries, isCheckInOpen, phaseOf} from '@turnout/contract';
 import {cancelDates} from './cancelDates';
 import type {Context} from './context';
 import type {EventRow} from './eventRows';
 import {notifyOfEvent} from './notify';
+import {byStart} from './ordering';
 import {recount} from './seats';
 import {settleCheckIns} from './settleCheckIns';
 
@@ -36,12 +37,17 @@ function isOrphaned({db}: Context, {venueId, hostUserId}: EventRow): boolean {
 
 export function runDueWork(context: Context): void {
   const {db, now} = context;
+  const orphaned = db.events
+    .all({status: 'scheduled'})
+    .filter(event => phaseOf(event, now) === 'upcoming')
+    .filter(event => isOrphaned(context, event));
+  for (const dates of groupBySeries(byStart(orphaned))) {
+    cancelDates(context, dates, null);
+  }
+
   for (const event of db.events.all({status: 'scheduled'})) {
-    const phase = phaseOf(event, now);
-    if (phase === 'ended') {
+    if (phaseOf(event, now) === 'ended') {
       end(context, event);
-    } else if (phase === 'upcoming' && isOrphaned(context, event)) {
-      cancelDates(context, [event], null);
     } else if (!event.reminded && isCheckInOpen(event, now)) {
       remind(context, event);
     }

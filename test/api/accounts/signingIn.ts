@@ -117,15 +117,16 @@ export function signingIn(town: Town) {
     expect((await tablet.call('getMe')).pushToken).toBeNull();
   });
 
-  test('a suspended host’s future events are cancelled', async () => {
+  test('a suspended host’s future events are cancelled, with one notice a series', async () => {
     const ana = await town.signUp('Ana');
-    const {host, event} = await hostedGame(town, {}, [ana]);
+    const {host, event} = await hostedGame(town, {repeatWeeks: 4});
+    await host.invite(event, [ana], 'following');
 
     await town.backend.update('users', {id: host.id}, {suspended: true});
     await town.backend.runDueWork();
 
-    expect(await ana.notifications()).toMatchObject([
-      {change: 'cancelled', targetId: event.id},
+    expect(await ana.notifications('event_changed')).toMatchObject([
+      {change: 'cancelled', targetId: event.id, dates: 4},
     ]);
   });
 
