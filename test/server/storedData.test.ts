@@ -80,6 +80,7 @@ async function leadABusyLife(person, friend) {
 
   const past = await person.host(venue, {
     start: at('13:00'),
+    title: `${displayName}’s game`,
     description: signed,
   });
   await person.invite(past, [friend]);

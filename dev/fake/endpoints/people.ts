@@ -1,4 +1,5 @@
 import {
+  foldText,
   holdsSeat,
   limits,
   matchesMidWord,
@@ -20,17 +21,11 @@ import {
 import {byStart} from '../ordering';
 import type {Row} from '../store';
 
-const fold = (name: string): string =>
-  name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replace(/ς/g, 'σ')
-    .replace(/’/g, "'");
-
 function nameMatches(name: string, typed: string): boolean {
-  const text = fold(typed);
-  return ` ${fold(name)}`.includes(matchesMidWord(text) ? text : ` ${text}`);
+  const text = foldText(typed);
+  return ` ${foldText(name)}`.includes(
+    matchesMidWord(text) ? text : ` ${text}`,
+  );
 }
 
 function isFindable(

@@ -1,6 +1,8 @@
 import {
   groupBySeries,
   homeAt,
+  mentionsName,
+  namelessTitle,
   phaseOf,
   postalLookupKeys,
   refuse,
@@ -48,7 +50,22 @@ function cascade({db, userId}: UserContext): void {
   db.users.remove({id: userId});
 }
 
-function eraseOwnWords({db, userId}: UserContext): void {
+function eraseNameFromTitles({db, user}: UserContext): void {
+  for (const event of db.events.all({hostUserId: user.id})) {
+    const noticed = db.notifications
+      .all({targetId: event.id})
+      .flatMap(({notice}) => ('event' in notice ? notice.event : []));
+    for (const titled of [event, ...noticed]) {
+      if (mentionsName(titled.title, user.displayName ?? '')) {
+        titled.title = namelessTitle;
+      }
+    }
+  }
+}
+
+function eraseOwnWords(context: UserContext): void {
+  const {db, userId} = context;
+  eraseNameFromTitles(context);
   db.events.update({hostUserId: userId}, {description: '', cancelReason: null});
   db.notifications.remove(
     {actorId: userId},

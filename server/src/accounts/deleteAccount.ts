@@ -10,6 +10,7 @@ import type {UserContext} from '../context';
 import {anyOf} from '../db/expressions';
 import {cancelDates} from '../events/cancelEvent';
 import {lockEvents, selectEvents, type EventRow} from '../events/eventRows';
+import {eraseOwnWords} from './eraseOwnWords';
 import {requirePassword} from './passwords';
 
 export const accountDeletionLock = sql`hashtext('account deletion')`;
@@ -56,26 +57,6 @@ async function giveUpSeats(context: UserContext): Promise<void> {
   for (const event of stillOn) {
     await fillSeats(context, event);
   }
-}
-
-/** Free text may name its author. Titles stay, as other people's record. */
-async function eraseOwnWords({db, userId}: UserContext): Promise<void> {
-  await db
-    .updateTable('events')
-    .set({description: '', cancelReason: null})
-    .where('hostUserId', '=', userId)
-    .execute();
-  await db
-    .deleteFrom('notifications')
-    .where(eb => eb.and({actorId: userId, type: 'announcement'}))
-    .execute();
-  await db
-    .updateTable('notifications')
-    .set({
-      notice: sql`jsonb_set(notice, '{reason}', '""', create_if_missing => false)`,
-    })
-    .where(eb => eb.and({actorId: userId, type: 'event_changed'}))
-    .execute();
 }
 
 export async function deleteAccount(

@@ -106,6 +106,29 @@ export function deletion(town: Town) {
     expect(await outcome(ben.on(ana, 'getPerson'))).toBe('404 not_found');
   });
 
+  test('titles that name the host are replaced, earlier ones in notices too', async () => {
+    const ana = await town.signUp('Ana');
+    const {host, venue, event} = await hostedGame(town, {title: 'HÁNA’s game'});
+    const renamed = await host.host(venue, {
+      title: 'Hanas futsal',
+      start: at('20:00'),
+    });
+    await host.invite(event, [ana]);
+    await host.invite(renamed, [ana]);
+    await host.on(renamed, 'editEvent', {title: 'Ghana futsal'});
+
+    await leave(host);
+
+    const notices = await ana.notifications();
+    expect(new Set(notices.map(notice => notice.event.title))).toEqual(
+      new Set(['Former member’s event', 'Ghana futsal']),
+    );
+    expect((await ana.on(event, 'getEvent')).title).toBe(
+      'Former member’s event',
+    );
+    expect((await ana.on(renamed, 'getEvent')).title).toBe('Ghana futsal');
+  });
+
   test('what the host wrote to people goes too', async () => {
     const ana = await town.signUp('Ana');
     const {host, event} = await hostedGame(
