@@ -3,7 +3,7 @@ import type {Input, MapContent} from '@turnout/contract';
 import {useEffect} from 'react';
 import {queryClient} from '../store/queryCache';
 import {readQuery, type Read} from './api/useRead';
-import {inPassing} from './events';
+import {inPassing} from './event/detail';
 import {useServices} from './useServices';
 
 const LAST_SEEN_KEY = ['lastSeenMap'];

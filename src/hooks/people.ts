@@ -2,7 +2,7 @@ import type {Input, Person} from '@turnout/contract';
 import {usePages, type Pages} from './api/usePages';
 import {useRead, type Read} from './api/useRead';
 import {refreshReads, useWrite, type Write} from './api/useWrite';
-import {inPassing} from './events';
+import {inPassing} from './event/detail';
 
 export function usePersonCard(id: string): Read<'getPerson'> {
   return useRead('getPerson', {params: {id}}, inPassing);

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SegmentedControl} from '../../components/forms/SegmentedControl';
 import {Text} from '../../components/Text';
-import {useMyInvitations} from '../../hooks/invitations';
+import {useMyInvitations} from '../../hooks/inviting/answering';
 import {ConfirmAddressNotice} from '../account/ConfirmAddressNotice';
 import {CheckOutButton} from '../event/actions/CheckOutButton';
 import {LiveCard} from '../event/parts/LiveCard';

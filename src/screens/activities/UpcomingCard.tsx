@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Tag} from '../../components/content/Tag';
 import {Text} from '../../components/Text';
-import {useCheckIn} from '../../hooks/attendance';
+import {useCheckIn} from '../../hooks/event/attendance';
 import {useNow} from '../../hooks/useNow';
 import {joinFacts} from '../../utils/format';
 import {goingText, spotsText} from '../../utils/seatText';

@@ -8,7 +8,7 @@ import {Text} from '../../components/Text';
 import {useClubsNear} from '../../hooks/clubs';
 import {useWhereabouts} from '../../hooks/position';
 import {useAppConfig} from '../../hooks/useAppConfig';
-import {LocateButton} from '../map/LocateButton';
+import {LocateButton} from '../shared/LocateButton';
 import {Pending} from '../shared/Pending';
 import {TabScreen} from '../shared/TabScreen';
 import {usePullToRefresh} from '../shared/usePullToRefresh';

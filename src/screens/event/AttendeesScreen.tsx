@@ -6,8 +6,11 @@ import {SectionHeader} from '../../components/content/SectionHeader';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {SegmentedControl} from '../../components/forms/SegmentedControl';
 import {StackScreen} from '../../components/layout/StackScreen';
-import {useAttendees, type AttendeeListName} from '../../hooks/attendance';
-import {useEvent} from '../../hooks/events';
+import {
+  useAttendees,
+  type AttendeeListName,
+} from '../../hooks/event/attendance';
+import {useEvent} from '../../hooks/event/detail';
 import type {ScreenProps} from '../../navigation/routes';
 import {goingText} from '../../utils/seatText';
 import {AttendeeSheet} from '../hosting/AttendeeSheet';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ListedEvent} from '@turnout/contract';
 import {useCallback} from 'react';
-import {setEventPreview} from '../../hooks/events';
+import {setEventPreview} from '../../hooks/event/detail';
 
 /** Opens an event, which paints at once from what its list already knew. */
 export function useOpenEvent(): (event: ListedEvent) => void {

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useVenue} from '../../hooks/hosting/venues';
+import {useVenue} from '../../hooks/venue';
 import type {ScreenProps} from '../../navigation/routes';
 import {problemText} from '../../utils/problemText';
 import {PendingScreen} from '../shared/PendingScreen';

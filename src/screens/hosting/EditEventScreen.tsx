@@ -1,7 +1,7 @@
 import {overProblem, type Problem} from '@turnout/contract';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useEvent} from '../../hooks/events';
+import {useEvent} from '../../hooks/event/detail';
 import {useNow} from '../../hooks/useNow';
 import type {ScreenProps} from '../../navigation/routes';
 import {problemText} from '../../utils/problemText';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useEvent} from '../../hooks/events';
+import {useEvent} from '../../hooks/event/detail';
 import {useNow} from '../../hooks/useNow';
 import type {ScreenProps} from '../../navigation/routes';
 import {PendingScreen} from '../shared/PendingScreen';

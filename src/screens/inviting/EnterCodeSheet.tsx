@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 import {Sheet} from '../../components/sheets/Sheet';
 import {Text} from '../../components/Text';
-import {useOpenLink} from '../../hooks/inviteLinks';
+import {useOpenLink} from '../../hooks/inviting/links';
 import {useIsOffline} from '../../store/connection';
 import {problemText} from '../../utils/problemText';
 import {FormTextField} from '../shared/FormTextField';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {useTabBarRoom} from '../../components/layout/useTabBarRoom';
-import {useMyInvitations} from '../../hooks/invitations';
+import {useMyInvitations} from '../../hooks/inviting/answering';
 import {ActivityCard} from '../activities/ActivityCard';
 import {PagedList} from '../shared/PagedList';
 import {intoCards, type InvitedDates} from './incoming/cards';

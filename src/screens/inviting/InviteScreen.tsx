@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useEvent} from '../../hooks/events';
-import {useEarlierEvent} from '../../hooks/inviting';
+import {useEvent} from '../../hooks/event/detail';
+import {useEarlierEvent} from '../../hooks/inviting/sending';
 import {useMe} from '../../hooks/useMe';
 import type {ScreenProps} from '../../navigation/routes';
 import {PendingScreen} from '../shared/PendingScreen';

@@ -3,7 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SegmentedControl} from '../../components/forms/SegmentedControl';
 import {StackScreen} from '../../components/layout/StackScreen';
-import {useAnswers, useInvite} from '../../hooks/inviting';
+import {useAnswers, useInvite} from '../../hooks/inviting/sending';
 import {useNow} from '../../hooks/useNow';
 import type {ScreenProps} from '../../navigation/routes';
 import {DraftGuard} from '../shared/DraftGuard';

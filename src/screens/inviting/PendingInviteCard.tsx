@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {Notice} from '../../components/feedback/Notice';
 import {Avatar} from '../../components/people/Avatar';
 import {Text} from '../../components/Text';
-import {useLinkPreview} from '../../hooks/inviteLinks';
+import {useLinkPreview} from '../../hooks/inviting/links';
 import {useNow} from '../../hooks/useNow';
 import {usePendingLink} from '../../store/pendingLink';
 import {joinFacts} from '../../utils/format';

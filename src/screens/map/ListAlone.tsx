@@ -10,12 +10,12 @@ import {pageScrolling} from '../../components/layout/pageScrolling';
 import {Text} from '../../components/Text';
 import type {Whereabouts} from '../../hooks/position';
 import {formatNumber} from '../../utils/format';
+import {LocateButton} from '../shared/LocateButton';
 import {usePullToRefresh} from '../shared/usePullToRefresh';
 import {FilterBar} from './filters/FilterBar';
 import type {FilterControls} from './filters/useFilters';
 import {boundsAround} from './geometry';
 import {useListProps} from './list/useListProps';
-import {LocateButton} from './LocateButton';
 import {useNearby, type Area} from './useNearby';
 
 const RADII_KM = [1, 2, 5, 10, 25, 50, 100, 500, 2500] as const;

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/content/Card';
 import {StackScreen} from '../../components/layout/StackScreen';
-import {usePointEntries} from '../../hooks/progress';
+import {usePointEntries} from '../../hooks/progress/points';
 import type {ScreenProps} from '../../navigation/routes';
 import {PagedList} from '../shared/PagedList';
 import {NoPointsYet} from './NoPointsYet';

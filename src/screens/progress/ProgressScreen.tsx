@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {RefreshControl, ScrollView} from 'react-native';
 import {pageScrolling} from '../../components/layout/pageScrolling';
 import {useTabBarRoom} from '../../components/layout/useTabBarRoom';
-import {useProgressQuery} from '../../hooks/progress';
+import {useProgressQuery} from '../../hooks/progress/points';
 import {Pending} from '../shared/Pending';
 import {TabScreen} from '../shared/TabScreen';
 import {usePullToRefresh} from '../shared/usePullToRefresh';

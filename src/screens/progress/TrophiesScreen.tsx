@@ -2,7 +2,7 @@ import {trophyKinds} from '@turnout/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StackScreen} from '../../components/layout/StackScreen';
-import {useProgressQuery} from '../../hooks/progress';
+import {useProgressQuery} from '../../hooks/progress/points';
 import type {ScreenProps} from '../../navigation/routes';
 import {Pending} from '../shared/Pending';
 import {TrophyShelf} from './trophies/TrophyShelf';

@@ -1,8 +1,8 @@
 import type {LocalDay, Venue} from '@turnout/contract';
 import {useMemo} from 'react';
 import type {Read} from '../../hooks/api/useRead';
-import {useVenueWeek} from '../../hooks/hosting/venues';
 import {useNow} from '../../hooks/useNow';
+import {useVenueWeek} from '../../hooks/venue';
 import {useIsOffline} from '../../store/connection';
 import {weekOf, type CalendarView} from './layout/days';
 import {layOutGrid, type Grid} from './layout/grid';

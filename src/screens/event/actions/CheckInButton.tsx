@@ -4,7 +4,7 @@ import type {ButtonProps} from '../../../components/buttons/Button';
 import {Notice} from '../../../components/feedback/Notice';
 import {CheckInIcon} from '../../../components/icons/icons';
 import {LocationError} from '../../../device/location';
-import type {CheckIn} from '../../../hooks/attendance';
+import type {CheckIn} from '../../../hooks/event/attendance';
 import {problemText} from '../../../utils/problemText';
 import {LocationFailure} from '../../shared/LocationFailure';
 import {WriteButton} from '../../shared/WriteButton';

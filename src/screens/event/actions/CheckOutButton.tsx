@@ -6,7 +6,7 @@ import {
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ButtonProps} from '../../../components/buttons/Button';
-import {useCheckOut} from '../../../hooks/attendance';
+import {useCheckOut} from '../../../hooks/event/attendance';
 import {useNow} from '../../../hooks/useNow';
 import {ConfirmWriteSheet} from '../../shared/ConfirmWriteSheet';
 import {WriteButton} from '../../shared/WriteButton';

@@ -1,7 +1,7 @@
 import {overProblem, type EventDetail} from '@turnout/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCheckIn} from '../../../hooks/attendance';
+import {useCheckIn} from '../../../hooks/event/attendance';
 import {useNow} from '../../../hooks/useNow';
 import {PlayAgainButton} from '../../hosting/PlayAgainButton';
 import {InvitationAnswer} from '../../inviting/InvitationAnswer';

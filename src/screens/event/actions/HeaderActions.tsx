@@ -12,7 +12,7 @@ import {
   WarningIcon,
 } from '../../../components/icons/icons';
 import {MenuSheet, type MenuAction} from '../../../components/sheets/MenuSheet';
-import {useAddToCalendar} from '../../../hooks/events';
+import {useAddToCalendar} from '../../../hooks/event/detail';
 import {useNow} from '../../../hooks/useNow';
 import {useIsOffline} from '../../../store/connection';
 import {ReportSheet} from '../../people/ReportSheet';

@@ -6,7 +6,7 @@ import {
   useJoinWaitingList,
   useRegister,
   type CheckIn,
-} from '../../../hooks/attendance';
+} from '../../../hooks/event/attendance';
 import {useNow} from '../../../hooks/useNow';
 import {useIsOffline} from '../../../store/connection';
 import {problemText} from '../../../utils/problemText';

@@ -5,7 +5,7 @@ import {
   type EventDetail,
 } from '@turnout/contract';
 import type {ReactElement} from 'react';
-import type {CheckIn} from '../../../hooks/attendance';
+import type {CheckIn} from '../../../hooks/event/attendance';
 import {usePosition} from '../../../hooks/position';
 import {useNow} from '../../../hooks/useNow';
 import {CheckInButton, CheckInFailure} from './CheckInButton';

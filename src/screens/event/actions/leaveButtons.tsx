@@ -2,7 +2,10 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ButtonProps} from '../../../components/buttons/Button';
 import type {Write} from '../../../hooks/api/useWrite';
-import {useLeaveWaitingList, useUnregister} from '../../../hooks/attendance';
+import {
+  useLeaveWaitingList,
+  useUnregister,
+} from '../../../hooks/event/attendance';
 import {ConfirmWriteSheet} from '../../shared/ConfirmWriteSheet';
 import {WriteButton} from '../../shared/WriteButton';
 

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
-import {useVenueBookings} from '../../../hooks/hosting/venues';
 import {useNow} from '../../../hooks/useNow';
+import {useVenueBookings} from '../../../hooks/venue';
 import {PendingScreen} from '../../shared/PendingScreen';
 import {NewEventForm} from './NewEventForm';
 import type {EventFormOptions} from './useEventForm';

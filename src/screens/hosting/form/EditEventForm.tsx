@@ -7,7 +7,7 @@ import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../../../components/feedback/showToast';
 import {Text} from '../../../components/Text';
-import {useEditEvent} from '../../../hooks/hosting/writes';
+import {useEditEvent} from '../../../hooks/hosting';
 import {useNow} from '../../../hooks/useNow';
 import {ScopeChoice} from '../ScopeChoice';
 import {EventFormScreen} from './EventFormScreen';

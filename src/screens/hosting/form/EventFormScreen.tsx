@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../../components/content/Card';
 import {Notice} from '../../../components/feedback/Notice';
+import {SwitchRow} from '../../../components/forms/SwitchRow';
 import {LockIcon} from '../../../components/icons/icons';
 import {categoryLooks} from '../../../components/icons/looks';
 import {StackScreen} from '../../../components/layout/StackScreen';
@@ -16,7 +17,6 @@ import {DurationField} from './DurationField';
 import {FormFooter} from './FormFooter';
 import {SpotsRow} from './SpotsRow';
 import {StartField} from './StartField';
-import {SwitchRow} from './SwitchRow';
 import type {EventForm} from './useEventForm';
 
 interface EventFormScreenProps {

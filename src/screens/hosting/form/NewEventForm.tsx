@@ -2,13 +2,13 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {influenceQuorum, type EventDetail} from '@turnout/contract';
 import type {ReactElement} from 'react';
 import {Trans, useTranslation} from 'react-i18next';
+import {SwitchRow} from '../../../components/forms/SwitchRow';
 import {PersonIcon} from '../../../components/icons/icons';
 import {Text} from '../../../components/Text';
-import {useCreateEvent} from '../../../hooks/hosting/writes';
+import {useCreateEvent} from '../../../hooks/hosting';
 import {EventFormScreen} from './EventFormScreen';
 import {rehearseCreation} from './rehearsal';
 import {RepeatRows} from './RepeatRows';
-import {SwitchRow} from './SwitchRow';
 import {useEventForm, type EventFormOptions} from './useEventForm';
 import {VenueField} from './VenueField';
 

@@ -3,11 +3,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Stepper} from '../../../components/forms/Stepper';
+import {SwitchRow} from '../../../components/forms/SwitchRow';
 import {RepeatIcon} from '../../../components/icons/icons';
 import {Text} from '../../../components/Text';
 import {joinFacts} from '../../../utils/format';
 import {SeriesPreview} from './SeriesPreview';
-import {SwitchRow} from './SwitchRow';
 import type {FormPartProps} from './useEventForm';
 
 const USUAL_WEEKS = 4;

@@ -4,10 +4,10 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {TextInput} from 'react-native';
 import {InfoRow} from '../../../components/content/InfoRow';
+import {ErrorLine} from '../../../components/forms/ErrorLine';
 import {Stepper} from '../../../components/forms/Stepper';
 import {PeopleIcon} from '../../../components/icons/icons';
 import {useColors} from '../../../theme/useColors';
-import {ErrorLine} from './ErrorLine';
 import type {FormPartProps} from './useEventForm';
 
 /** On the stepper, "no limit" lies one step below the smallest limit. */

@@ -5,6 +5,7 @@ import {Keyboard, View} from 'react-native';
 import {Button} from '../../../components/buttons/Button';
 import {Tappable} from '../../../components/buttons/Tappable';
 import {TextLink} from '../../../components/buttons/TextLink';
+import {ErrorLine} from '../../../components/forms/ErrorLine';
 import {FieldBox} from '../../../components/forms/FieldBox';
 import {Icon} from '../../../components/icons/Icon';
 import {CalendarIcon} from '../../../components/icons/icons';
@@ -13,7 +14,6 @@ import {useNow} from '../../../hooks/useNow';
 import {joinFacts} from '../../../utils/format';
 import {formatStart, timeZoneNote} from '../../../utils/formatTime';
 import {describeClash} from './clash';
-import {ErrorLine} from './ErrorLine';
 import {StartSheet} from './StartSheet';
 import type {FormPartProps} from './useEventForm';
 

@@ -8,8 +8,8 @@ import type {
 } from '@turnout/contract';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useForm, type UseFormReturn} from 'react-hook-form';
-import {useVenueBookings} from '../../../hooks/hosting/venues';
 import {useNow} from '../../../hooks/useNow';
+import {useVenueBookings} from '../../../hooks/venue';
 import {fieldErrorText, problemText} from '../../../utils/problemText';
 import {draftOf, refusalOf, type Rehearsal} from './rehearsal';
 import {eventFormSchema, type FormValues, type ParsedForm} from './values';

@@ -8,7 +8,7 @@ import {showToast} from '../../../components/feedback/showToast';
 import {SendIcon} from '../../../components/icons/icons';
 import {Sheet} from '../../../components/sheets/Sheet';
 import {Text} from '../../../components/Text';
-import {useAnnounce} from '../../../hooks/hosting/writes';
+import {useAnnounce} from '../../../hooks/hosting';
 import {problemText} from '../../../utils/problemText';
 import {FormTextField} from '../../shared/FormTextField';
 import {WriteButton} from '../../shared/WriteButton';

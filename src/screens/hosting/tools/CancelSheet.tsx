@@ -3,7 +3,7 @@ import {cancellationSchema, limits} from '@turnout/contract';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useCancelEvent} from '../../../hooks/hosting/writes';
+import {useCancelEvent} from '../../../hooks/hosting';
 import {ConfirmWriteSheet} from '../../shared/ConfirmWriteSheet';
 import {FormTextField} from '../../shared/FormTextField';
 import {ScopeChoice} from '../ScopeChoice';

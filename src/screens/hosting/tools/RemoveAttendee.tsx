@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {InfoRow} from '../../../components/content/InfoRow';
 import {showToast} from '../../../components/feedback/showToast';
 import {CancelIcon} from '../../../components/icons/icons';
-import {useRemoveAttendee} from '../../../hooks/hosting/writes';
+import {useRemoveAttendee} from '../../../hooks/hosting';
 import {useIsOffline} from '../../../store/connection';
 import {ConfirmWriteSheet} from '../../shared/ConfirmWriteSheet';
 

@@ -6,7 +6,7 @@ import {IconButton} from '../../../components/buttons/IconButton';
 import {Tag} from '../../../components/content/Tag';
 import {showToast} from '../../../components/feedback/showToast';
 import {CloseIcon} from '../../../components/icons/icons';
-import {useNudge} from '../../../hooks/inviting';
+import {useNudge} from '../../../hooks/inviting/sending';
 import {useMe} from '../../../hooks/useMe';
 import {useIsOffline} from '../../../store/connection';
 import {PersonRow} from '../../people/PersonRow';

@@ -2,7 +2,7 @@ import type {SentInvitation} from '@turnout/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../../../components/feedback/showToast';
-import {useTakeBack} from '../../../hooks/inviting';
+import {useTakeBack} from '../../../hooks/inviting/sending';
 import {ConfirmWriteSheet} from '../../shared/ConfirmWriteSheet';
 
 interface TakeBackSheetProps {

@@ -3,8 +3,8 @@ import {isFull, waitProblem, type EventSummary} from '@turnout/contract';
 import {useTranslation} from 'react-i18next';
 import type {ButtonProps} from '../../../components/buttons/Button';
 import {showToast} from '../../../components/feedback/showToast';
-import {useJoinWaitingList} from '../../../hooks/attendance';
-import {useAccept, useDecline} from '../../../hooks/invitations';
+import {useJoinWaitingList} from '../../../hooks/event/attendance';
+import {useAccept, useDecline} from '../../../hooks/inviting/answering';
 import {useNow} from '../../../hooks/useNow';
 import type {Reply} from './ReplyButtons';
 

@@ -1,6 +1,6 @@
 import type {EventDetail} from '@turnout/contract';
 import {useState, type ReactElement} from 'react';
-import {useLinkStatus} from '../../../hooks/inviteLinks';
+import {useLinkStatus} from '../../../hooks/inviting/links';
 import {LinkMenu} from './LinkMenu';
 import {LiveLink} from './LiveLink';
 import {MissingLink} from './MissingLink';

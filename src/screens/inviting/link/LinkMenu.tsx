@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CancelIcon, RepeatIcon} from '../../../components/icons/icons';
 import {MenuSheet} from '../../../components/sheets/MenuSheet';
-import {useCreateLink, useTurnOffLink} from '../../../hooks/inviteLinks';
+import {useCreateLink, useTurnOffLink} from '../../../hooks/inviting/links';
 import {useIsOffline} from '../../../store/connection';
 import {ConfirmWriteSheet} from '../../shared/ConfirmWriteSheet';
 

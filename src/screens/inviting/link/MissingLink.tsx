@@ -6,7 +6,7 @@ import {Notice} from '../../../components/feedback/Notice';
 import {Skeleton} from '../../../components/feedback/Skeleton';
 import {LinkIcon} from '../../../components/icons/icons';
 import type {Read} from '../../../hooks/api/useRead';
-import {useCreateLink} from '../../../hooks/inviteLinks';
+import {useCreateLink} from '../../../hooks/inviting/links';
 import {useIsOffline} from '../../../store/connection';
 import {RetryNotice} from '../../shared/RetryNotice';
 import {WriteButton} from '../../shared/WriteButton';

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import type {ApiError} from '@turnout/contract';
 import {useEffect, useEffectEvent} from 'react';
-import {useOpenLink} from '../../../hooks/inviteLinks';
+import {useOpenLink} from '../../../hooks/inviting/links';
 import {useIsOffline} from '../../../store/connection';
 import {forgetInviteLink} from '../../../store/pendingLink';
 

@@ -2,10 +2,10 @@ import type {Candidate} from '@turnout/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/content/Card';
+import {FoldedRows} from '../../../components/content/FoldedRows';
 import {Tag} from '../../../components/content/Tag';
 import {CheckMark} from '../../../components/forms/CheckMark';
 import {PersonRow} from '../../people/PersonRow';
-import {FoldedRows} from '../FoldedRows';
 import type {Draft} from './useDraft';
 
 interface CandidateListProps {

@@ -4,11 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/buttons/Button';
 import {Card} from '../../../components/content/Card';
+import {FoldedRows} from '../../../components/content/FoldedRows';
 import {Tag} from '../../../components/content/Tag';
 import {CheckIcon} from '../../../components/icons/icons';
 import {Sheet} from '../../../components/sheets/Sheet';
 import {PersonRow} from '../../people/PersonRow';
-import {FoldedRows} from '../FoldedRows';
 
 export interface PersonResult {
   person: Person;

@@ -5,7 +5,7 @@ import {SectionHeader} from '../../../components/content/SectionHeader';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {SkeletonList} from '../../../components/feedback/SkeletonList';
 import {Text} from '../../../components/Text';
-import {useNameSearch} from '../../../hooks/inviting';
+import {useNameSearch} from '../../../hooks/inviting/sending';
 import {RetryNotice} from '../../shared/RetryNotice';
 import {CandidateList} from './CandidateList';
 import {matchesFor} from './matches';

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {Notice} from '../../../components/feedback/Notice';
-import type {useInvite} from '../../../hooks/inviting';
+import type {useInvite} from '../../../hooks/inviting/sending';
 import {problemText} from '../../../utils/problemText';
 import {WriteButton} from '../../shared/WriteButton';
 import {ChosenPeople} from './ChosenPeople';

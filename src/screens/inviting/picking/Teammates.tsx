@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {SectionHeader} from '../../../components/content/SectionHeader';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import type {Read} from '../../../hooks/api/useRead';
-import {usePastGames} from '../../../hooks/inviting';
+import {usePastGames} from '../../../hooks/inviting/sending';
 import {Pending} from '../../shared/Pending';
 import {CandidateList} from './CandidateList';
 import {GameChip} from './GameChip';

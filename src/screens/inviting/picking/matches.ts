@@ -1,5 +1,5 @@
 import type {Candidate} from '@turnout/contract';
-import type {NameSearch} from '../../../hooks/inviting';
+import type {NameSearch} from '../../../hooks/inviting/sending';
 import {fuzzySearch} from '../../../utils/fuzzySearch';
 import {without} from './selection';
 

@@ -8,7 +8,7 @@ import {Icon} from '../../../components/icons/Icon';
 import {ChevronRightIcon} from '../../../components/icons/icons';
 import {AvatarStack} from '../../../components/people/AvatarStack';
 import {Text} from '../../../components/Text';
-import {useEventGlance} from '../../../hooks/events';
+import {useEventGlance} from '../../../hooks/event/detail';
 import {useNow} from '../../../hooks/useNow';
 import {joinFacts} from '../../../utils/format';
 import {formatTime} from '../../../utils/formatTime';

@@ -4,7 +4,7 @@ import {
   useMarkCelebrated,
   useNewMilestones,
   type Milestone,
-} from '../../../hooks/milestones';
+} from '../../../hooks/progress/milestones';
 import {MilestoneSheet} from './MilestoneSheet';
 
 /** Shows each new level and trophy once, over whichever screen is open. */

@@ -9,7 +9,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TrophyCup} from '../../../components/artwork/TrophyCup';
 import {Sheet} from '../../../components/sheets/Sheet';
-import type {Milestone} from '../../../hooks/milestones';
+import type {Milestone} from '../../../hooks/progress/milestones';
 import {Fanfare} from './Fanfare';
 import {LevelMedal} from './LevelMedal';
 

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {Card} from '../../../components/content/Card';
 import {SectionHeader} from '../../../components/content/SectionHeader';
 import {Text} from '../../../components/Text';
-import {useActiveWeeks} from '../../../hooks/progress';
+import {useActiveWeeks} from '../../../hooks/progress/points';
 import {formatDay} from '../../../utils/formatTime';
 import {Pending} from '../../shared/Pending';
 

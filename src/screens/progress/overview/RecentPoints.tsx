@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/content/Card';
 import {SectionHeader} from '../../../components/content/SectionHeader';
-import {usePointEntries} from '../../../hooks/progress';
+import {usePointEntries} from '../../../hooks/progress/points';
 import {Pending} from '../../shared/Pending';
 import {NoPointsYet} from '../NoPointsYet';
 import {PointEntryRow} from '../PointEntryRow';

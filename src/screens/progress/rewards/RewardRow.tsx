@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {InfoRow} from '../../../components/content/InfoRow';
 import {Icon} from '../../../components/icons/Icon';
 import {CheckCircleIcon} from '../../../components/icons/icons';
-import {useClaimReward} from '../../../hooks/progress';
+import {useClaimReward} from '../../../hooks/progress/points';
 import {joinFacts} from '../../../utils/format';
 import {formatDate} from '../../../utils/formatTime';
 import {WriteButton} from '../../shared/WriteButton';

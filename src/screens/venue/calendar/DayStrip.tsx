@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Tappable} from '../../../components/buttons/Tappable';
 import {Text} from '../../../components/Text';
-import {useVenueWeek} from '../../../hooks/hosting/venues';
+import {useVenueWeek} from '../../../hooks/venue';
 import {formatDay} from '../../../utils/formatTime';
 import {spanOf, weekOf, type CalendarView} from '../layout/days';
 import {metrics} from './metrics';

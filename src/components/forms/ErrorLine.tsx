@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useAnnouncement} from '../../../components/feedback/useAnnouncement';
-import {Text} from '../../../components/Text';
+import {useAnnouncement} from '../feedback/useAnnouncement';
+import {Text} from '../Text';
 
 /** The error of a control that is not a `Field`. */
 export function ErrorLine({message}: {message: string}): ReactElement {

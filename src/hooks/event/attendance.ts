@@ -7,13 +7,13 @@ import {
   type TimedEvent,
 } from '@turnout/contract';
 import {useEffect} from 'react';
-import type {LocationError} from '../device/location';
-import {useIsOffline} from '../store/connection';
-import {usePages, type Pages} from './api/usePages';
-import {refreshReads, sendWrite, useWrite, type Write} from './api/useWrite';
-import {locate} from './position';
-import {useNow} from './useNow';
-import {useServices} from './useServices';
+import type {LocationError} from '../../device/location';
+import {useIsOffline} from '../../store/connection';
+import {usePages, type Pages} from '../api/usePages';
+import {refreshReads, sendWrite, useWrite, type Write} from '../api/useWrite';
+import {locate} from '../position';
+import {useNow} from '../useNow';
+import {useServices} from '../useServices';
 
 const PAYOUT_POLL_MS = 3000;
 

@@ -1,5 +1,5 @@
 import type {Input, WriteName} from '@turnout/contract';
-import {useWrite, type Write} from '../api/useWrite';
+import {useWrite, type Write} from './api/useWrite';
 
 /** A write whose variables are the request's body. */
 type BodyWrite<Name extends WriteName> = Write<

@@ -1,6 +1,6 @@
 import type {Notification} from '@turnout/contract';
-import {useRead} from './api/useRead';
-import {useWrite, type Write} from './api/useWrite';
+import {useRead} from '../api/useRead';
+import {useWrite, type Write} from '../api/useWrite';
 
 export type Milestone = Extract<Notification, {type: 'level_up' | 'trophy'}>;
 

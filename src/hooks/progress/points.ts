@@ -1,8 +1,8 @@
 import type {EarnedReward, PointEntry} from '@turnout/contract';
-import {deviceTimeZone} from '../utils/formatTime';
-import {usePages, type Pages} from './api/usePages';
-import {useRead, type Read} from './api/useRead';
-import {useWrite, type Write} from './api/useWrite';
+import {deviceTimeZone} from '../../utils/formatTime';
+import {usePages, type Pages} from '../api/usePages';
+import {useRead, type Read} from '../api/useRead';
+import {useWrite, type Write} from '../api/useWrite';
 
 export function useProgressQuery(): Read<'getProgress'> {
   return useRead('getProgress', {});

@@ -5,10 +5,10 @@ import {
 } from '@tanstack/react-query';
 import type {EventSummary, ListedEvent} from '@turnout/contract';
 import {millisecondsInMinute} from 'date-fns/constants';
-import {queryClient} from '../store/queryCache';
-import {callAsUser} from './api/callAsUser';
-import {readQuery, useRead, type Read} from './api/useRead';
-import {useServices} from './useServices';
+import {queryClient} from '../../store/queryCache';
+import {callAsUser} from '../api/callAsUser';
+import {readQuery, useRead, type Read} from '../api/useRead';
+import {useServices} from '../useServices';
 
 /** For reads that browsing makes by the dozen: never stored, and soon dropped. */
 export const inPassing = {meta: {fleeting: true}, gcTime: millisecondsInMinute};

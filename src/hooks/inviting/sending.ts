@@ -8,11 +8,11 @@ import {
   type SentInvitation,
 } from '@turnout/contract';
 import {useDebounce} from 'use-debounce';
-import {useEveryPage} from './api/useEveryPage';
-import {usePages, type Pages} from './api/usePages';
-import {useRead, type Read} from './api/useRead';
-import {useWrite, type Write} from './api/useWrite';
-import {inPassing} from './events';
+import {useEveryPage} from '../api/useEveryPage';
+import {usePages, type Pages} from '../api/usePages';
+import {useRead, type Read} from '../api/useRead';
+import {useWrite, type Write} from '../api/useWrite';
+import {inPassing} from '../event/detail';
 
 const TYPING_PAUSE_MS = 250;
 

@@ -1,6 +1,6 @@
-import {useRead, type Read} from './api/useRead';
-import {useWrite, type Write} from './api/useWrite';
-import {inPassing} from './events';
+import {useRead, type Read} from '../api/useRead';
+import {useWrite, type Write} from '../api/useWrite';
+import {inPassing} from '../event/detail';
 
 export function useLinkStatus(id: string): Read<'getLink'> {
   // It may have been replaced on another device.

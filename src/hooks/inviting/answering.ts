@@ -1,9 +1,9 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import type {ApiError, IncomingInvitation} from '@turnout/contract';
-import {useEveryPage} from './api/useEveryPage';
-import {usePages, type Pages} from './api/usePages';
-import {refreshReads, sendWrite, useWrite, type Write} from './api/useWrite';
-import {useServices} from './useServices';
+import {useEveryPage} from '../api/useEveryPage';
+import {usePages, type Pages} from '../api/usePages';
+import {refreshReads, sendWrite, useWrite, type Write} from '../api/useWrite';
+import {useServices} from '../useServices';
 
 export function useMyInvitations(): Pages<IncomingInvitation> {
   // The dates of one series can lie on different pages.

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextLink} from '../../components/buttons/TextLink';
+import {TextLink} from '../buttons/TextLink';
 
 interface FoldedRowsProps {
   shownAtFirst: number;

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {InfoRow} from '../../../components/content/InfoRow';
-import {Toggle} from '../../../components/forms/Toggle';
-import type {Glyph} from '../../../components/icons/Icon';
+import {InfoRow} from '../content/InfoRow';
+import type {Glyph} from '../icons/Icon';
+import {Toggle} from './Toggle';
 
 interface SwitchRowProps {
   icon: Glyph;

@@ -8,7 +8,7 @@ import {LocateIcon} from '../../components/icons/icons';
 import {Sheet} from '../../components/sheets/Sheet';
 import {Text} from '../../components/Text';
 import {useLocate, type Whereabouts} from '../../hooks/position';
-import {LocationFailure} from '../shared/LocationFailure';
+import {LocationFailure} from './LocationFailure';
 
 interface LocateButtonProps extends Pick<Whereabouts, 'source'> {
   onLocated?(fix: Fix): void;

@@ -7,8 +7,8 @@ import {
   type LocalDay,
   type VenueSummary,
 } from '@turnout/contract';
-import {useRead, type Read} from '../api/useRead';
-import {useNow} from '../useNow';
+import {useRead, type Read} from './api/useRead';
+import {useNow} from './useNow';
 
 export function useVenue(id: string): Read<'getVenue'> {
   return useRead('getVenue', {params: {id}});
