@@ -7,6 +7,7 @@ import {NotificationsScreen} from '../screens/notifications/NotificationsScreen'
 import {ProgressScreen} from '../screens/progress/ProgressScreen';
 import {MainTabBar} from './MainTabBar';
 import type {TabRoutes} from './routes';
+import {ScreenBoundary} from './ScreenBoundary';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -15,6 +16,7 @@ export function TabNavigator(): ReactElement {
     <Tabs.Navigator
       backBehavior="fullHistory"
       screenOptions={{headerShown: false}}
+      screenLayout={({children}) => <ScreenBoundary>{children}</ScreenBoundary>}
       tabBar={props => <MainTabBar {...props} />}>
       <Tabs.Screen name="Map" component={MapScreen} />
       <Tabs.Screen name="Clubs" component={ClubsScreen} />
