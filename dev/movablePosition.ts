@@ -1,4 +1,4 @@
-import type {Coordinates} from '@turnout/contract';
+import type {Coordinates, Fix} from '@turnout/contract';
 import type {LocationService} from '../src/device/location';
 import {createStoredStore} from '../src/store/deviceStorage';
 import {queryClient} from '../src/store/queryCache';
@@ -27,21 +27,20 @@ export function stand(change: Partial<Standpoint>): void {
   void queryClient.invalidateQueries();
 }
 
+async function chosenFix(): Promise<Fix | null> {
+  await useStandpoint.restored;
+  const {place, metresOff} = useStandpoint.getState();
+  if (!place) {
+    return null;
+  }
+  const lat = place.lat - metresOff / metresPerDegree;
+  return {lat, lng: place.lng, accuracy: 10, ageMs: 0, mocked: false};
+}
+
 export function movableLocation(real: LocationService): LocationService {
   return {
     ...real,
-    async getFix() {
-      await useStandpoint.restored;
-      const {place, metresOff} = useStandpoint.getState();
-      if (!place) {
-        return real.getFix();
-      }
-      const lat = place.lat - metresOff / metresPerDegree;
-      return {lat, lng: place.lng, accuracy: 10, ageMs: 0, mocked: false};
-    },
-    async getPermission() {
-      await useStandpoint.restored;
-      return useStandpoint.getState().place ? 'granted' : real.getPermission();
-    },
+    getFix: async () => (await chosenFix()) ?? real.getFix(),
+    getFixQuietly: async () => (await chosenFix()) ?? real.getFixQuietly(),
   };
 }

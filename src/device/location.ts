@@ -1,7 +1,5 @@
 import type {Fix} from '@turnout/contract';
 
-export type LocationPermission = 'granted' | 'denied' | 'undecided';
-
 export type LocationFailure = 'denied' | 'unavailable' | 'timeout';
 
 export class LocationError extends Error {
@@ -20,8 +18,8 @@ export interface LocationService {
    * Rejects with a LocationError.
    */
   getFix(): Promise<Fix>;
-  /** Never prompts. */
-  getPermission(): Promise<LocationPermission>;
+  /** The same with no dialog of any kind, and null without permission. */
+  getFixQuietly(): Promise<Fix | null>;
   /** Absent where an app cannot open the system's settings. */
   openSettings?: () => Promise<void>;
 }

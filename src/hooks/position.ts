@@ -19,8 +19,7 @@ export function usePosition(): UseQueryResult<Fix | null, LocationError> {
   const {location} = useServices().device;
   return useQuery<Fix | null, LocationError>({
     queryKey: POSITION_KEY,
-    queryFn: async () =>
-      (await location.getPermission()) === 'granted' ? location.getFix() : null,
+    queryFn: () => location.getFixQuietly(),
   });
 }
 

@@ -1,3 +1,4 @@
+import type {Fix} from '@turnout/contract';
 import {Linking, Platform} from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
 import {
@@ -8,11 +9,7 @@ import {
   requestMultiple,
   RESULTS,
 } from 'react-native-permissions';
-import {
-  LocationError,
-  type LocationPermission,
-  type LocationService,
-} from '../location';
+import {LocationError, type LocationService} from '../location';
 import {readFix} from '../position';
 
 // Android wants both asked together, and lets the user grant only the coarse
@@ -25,30 +22,34 @@ const LOCATION: Permission[] =
         PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
       ];
 
-function summarise(
-  answers: Record<string, PermissionStatus>,
-): LocationPermission {
-  const statuses = Object.values(answers);
-  if (statuses.includes(RESULTS.GRANTED)) {
-    return 'granted';
-  }
-  // The library's DENIED means that the user can still be asked.
-  return statuses.includes(RESULTS.DENIED) ? 'undecided' : 'denied';
+function isGranted(answers: Record<string, PermissionStatus>): boolean {
+  return Object.values(answers).includes(RESULTS.GRANTED);
+}
+
+/** The dialog is Android's offer to switch location on. */
+function readPhoneFix(dialog: {showLocationDialog: boolean}): Promise<Fix> {
+  return readFix((onPosition, onError, options) =>
+    Geolocation.getCurrentPosition(onPosition, onError, {
+      ...options,
+      ...dialog,
+      // Goes on with GPS alone if the user declines Google's location help.
+      forceRequestLocation: true,
+    }),
+  );
 }
 
 export const phoneLocation: LocationService = {
   async getFix() {
-    if (summarise(await requestMultiple(LOCATION)) !== 'granted') {
+    if (!isGranted(await requestMultiple(LOCATION))) {
       throw new LocationError('denied');
     }
-    return readFix((onPosition, onError, options) =>
-      Geolocation.getCurrentPosition(onPosition, onError, {
-        ...options,
-        // Goes on with GPS alone if the user declines Google's location help.
-        forceRequestLocation: true,
-      }),
-    );
+    return readPhoneFix({showLocationDialog: true});
   },
-  getPermission: async () => summarise(await checkMultiple(LOCATION)),
+
+  async getFixQuietly() {
+    return isGranted(await checkMultiple(LOCATION))
+      ? readPhoneFix({showLocationDialog: false})
+      : null;
+  },
   openSettings: () => Linking.openSettings(),
 };

@@ -15,7 +15,7 @@ const press = async name =>
 
 async function open(path, as) {
   const location = {
-    getPermission: async () => 'granted',
+    getFixQuietly: async () => onSite,
     getFix: jest.fn().mockResolvedValue(onSite),
     openSettings: jest.fn(),
   };

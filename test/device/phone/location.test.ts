@@ -77,18 +77,25 @@ test.each([
   await expect(phoneLocation.getFix()).rejects.toMatchObject({reason});
 });
 
-test.each([
-  ['granted', 'granted'],
-  ['denied', 'undecided'],
-  ['blocked', 'denied'],
-])(
-  'reads the status "%s" as %s, with no prompt',
-  async (status, permission) => {
+test.each(['denied', 'blocked'])(
+  'a quiet read is null when %s',
+  async status => {
     RNPermissions.check.mockResolvedValue(status);
-    expect(await phoneLocation.getPermission()).toBe(permission);
+    expect(await phoneLocation.getFixQuietly()).toBeNull();
     expect(RNPermissions.request).not.toHaveBeenCalled();
   },
 );
+
+test('a quiet read asks neither for precision nor to switch location on', async () => {
+  RNPermissions.check.mockImplementation(async name =>
+    name.includes('FINE') ? 'denied' : 'granted',
+  );
+  expect(await phoneLocation.getFixQuietly()).toMatchObject({lat: 41.92});
+  expect(RNPermissions.request).not.toHaveBeenCalled();
+  expect(RNFusedLocation.getCurrentPosition.mock.lastCall[0]).toMatchObject({
+    showLocationDialog: false,
+  });
+});
 
 test('opens the system settings', async () => {
   await phoneLocation.openSettings?.();
