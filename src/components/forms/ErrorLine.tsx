@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useAnnouncement} from '../feedback/useAnnouncement';
 import {Text} from '../Text';
 
-/** The error of a control that is not a `Field`. */
+/** An error under its control, which a screen reader says as it appears. */
 export function ErrorLine({message}: {message: string}): ReactElement {
   useAnnouncement(message);
 

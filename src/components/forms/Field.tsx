@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {Text} from '../Text';
+import {ErrorLine} from './ErrorLine';
 
 export interface FieldProps {
   label: string;
@@ -26,14 +27,7 @@ export function Field({
       {children}
       <View className="min-h-[22px] py-0.5">
         {error ? (
-          <Text
-            key="error"
-            role="alert"
-            aria-live="polite"
-            variant="caption"
-            tone="danger">
-            {error}
-          </Text>
+          <ErrorLine message={error} />
         ) : (
           <Text variant="caption" tone="quiet">
             {hint}

@@ -6,6 +6,7 @@ import {Text} from '../Text';
 import {HEADER_BAR_HEIGHT, HeaderBar} from './HeaderBar';
 import {pageScrolling} from './pageScrolling';
 import {ScreenFrame} from './ScreenFrame';
+import {StatusBarOnArtwork} from './StatusBarOnArtwork';
 import {useParallax} from './useParallax';
 
 const ARTWORK_HEIGHT = 204;
@@ -37,6 +38,9 @@ export function DetailScreen({
 
   return (
     <ScreenFrame footer={footer}>
+      {!parallax.isArtworkCovered && (
+        <StatusBarOnArtwork barStyle="dark-content" />
+      )}
       <View className="absolute inset-x-0 top-0 z-10">
         <Animated.View style={[StyleSheet.absoluteFill, parallax.headerStyle]}>
           <View className="flex-1 border-b border-hairline bg-page" />

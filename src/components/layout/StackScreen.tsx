@@ -3,8 +3,8 @@ import {ScrollView, View} from 'react-native';
 import {Glow, type GlowProps} from '../artwork/Glow';
 import {Text} from '../Text';
 import {HeaderBar} from './HeaderBar';
-import {pageScrolling} from './pageScrolling';
 import {ScreenFrame} from './ScreenFrame';
+import {useFormScrolling} from './useFormScrolling';
 
 interface StackScreenProps {
   title: string;
@@ -29,6 +29,8 @@ export function StackScreen({
   footer,
   children,
 }: StackScreenProps): ReactElement {
+  const scrolling = useFormScrolling();
+
   return (
     <ScreenFrame footer={footer}>
       {glow && (
@@ -47,7 +49,7 @@ export function StackScreen({
       </HeaderBar>
       {scroll ? (
         <ScrollView
-          {...pageScrolling}
+          {...scrolling}
           contentContainerClassName="grow gap-3 px-gutter pb-6 pt-1">
           {children}
         </ScrollView>

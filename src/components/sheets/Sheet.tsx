@@ -6,8 +6,7 @@ import {IconButton} from '../buttons/IconButton';
 import {CloseIcon} from '../icons/icons';
 import {Text} from '../Text';
 import {SheetPanel} from './SheetPanel';
-import {useIsCovered} from './useIsCovered';
-import {useSheetPresence} from './useSheetPresence';
+import {ParentSheetContext, useSheetPresence} from './useSheetPresence';
 
 export interface SheetProps {
   open: boolean;
@@ -26,8 +25,7 @@ export interface SheetProps {
  * For one sheet to open over another, render it among the first one's children.
  */
 export function Sheet({onClosed, ...props}: SheetProps): ReactElement | null {
-  const isPresent = useSheetPresence(props.open, onClosed);
-  const isCovered = useIsCovered(isPresent);
+  const {id, isPresent, isCovered} = useSheetPresence(props.open, onClosed);
 
   if (!isPresent) {
     return null;
@@ -43,7 +41,9 @@ export function Sheet({onClosed, ...props}: SheetProps): ReactElement | null {
       <GestureHandlerRootView>
         <KeyboardAvoidingView behavior="padding" className="flex-1">
           <SheetPanel {...props}>
-            <HeldContent {...props} />
+            <ParentSheetContext value={id}>
+              <HeldContent {...props} />
+            </ParentSheetContext>
           </SheetPanel>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
@@ -55,7 +55,9 @@ function Content({title, onClose, children}: SheetProps): ReactElement {
   const {t} = useTranslation();
 
   return (
-    <View className="gap-3 px-gutter pb-gutter pt-1">
+    <View
+      className="gap-3 px-gutter pb-gutter pt-1"
+      onAccessibilityEscape={onClose}>
       <View className="flex-row items-center gap-3">
         <Text
           role="heading"

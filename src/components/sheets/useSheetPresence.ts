@@ -1,58 +1,77 @@
-import {useEffect, useEffectEvent, useLayoutEffect, useState} from 'react';
+import {createContext, use, useEffect, useEffectEvent, useId} from 'react';
+import {Keyboard} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {create} from 'zustand';
 
 export const SHEET_EXIT_MS = 200;
 
-// iOS drops a modal that opens while another is closing, so a sheet waits its turn.
-const useLeavingCount = create<number>(() => 0);
-const usePresentCount = create<number>(() => 0);
+/** The id of the sheet that a part is rendered in. */
+export const ParentSheetContext = createContext<string | undefined>(undefined);
 
-/** For a sheet that opens unasked, and so must not interrupt another. */
-export function useIsAnySheetPresent(): boolean {
-  return usePresentCount(count => count > 0);
+/** The ids of the sheets on screen, lowest first. */
+const usePile = create<string[]>(() => []);
+
+// iOS drops a modal that opens beside another, even one that is closing. So a
+// sheet waits until nothing lies over the sheet or screen that holds it.
+function enterPile(id: string, parentId: string | undefined): void {
+  const pile = usePile.getState();
+  if (pile.at(-1) === parentId) {
+    Keyboard.dismiss();
+    usePile.setState([...pile, id], true);
+  }
 }
 
-/** Whether a sheet is on screen, which lasts until it has slid away. */
+function leavePile(id: string): void {
+  usePile.setState(pile => pile.filter(other => other !== id), true);
+}
+
+export function useIsAnySheetPresent(): boolean {
+  return usePile(pile => pile.length > 0);
+}
+
+interface SheetPresence {
+  id: string;
+  /** From its turn to open until it has slid away. */
+  isPresent: boolean;
+  /** Another sheet has opened over it. */
+  isCovered: boolean;
+}
+
 export function useSheetPresence(
   open: boolean,
   onClosed?: () => void,
-): boolean {
-  const [isPresent, setPresent] = useState(false);
-  const leavingCount = useLeavingCount();
+): SheetPresence {
+  const id = useId();
+  const parentId = use(ParentSheetContext);
+  const hasTurn = usePile(pile => open && pile.at(-1) === parentId);
+  const isPresent = usePile(pile => pile.includes(id));
+  const isCovered = usePile(pile => pile.slice(0, -1).includes(id));
   const exitMs = useReducedMotion() ? 0 : SHEET_EXIT_MS;
-  const isLeaving = isPresent && !open;
   const reportClosed = useEffectEvent(() => onClosed?.());
 
-  useLayoutEffect(() => {
-    if (!isLeaving) {
-      return undefined;
+  useEffect(() => {
+    if (hasTurn) {
+      enterPile(id, parentId);
     }
-    useLeavingCount.setState(count => count + 1);
-    const exit = setTimeout(() => setPresent(false), exitMs);
-    return () => {
-      clearTimeout(exit);
-      useLeavingCount.setState(count => count - 1);
-    };
-  }, [isLeaving, exitMs]);
+  }, [hasTurn, id, parentId]);
 
   useEffect(() => {
-    // Read afresh: another sheet may have begun to leave in this very commit.
-    if (open && useLeavingCount.getState() === 0) {
-      setPresent(true);
+    if (open || !isPresent) {
+      return undefined;
     }
-  }, [open, leavingCount]);
+    const exit = setTimeout(() => leavePile(id), exitMs);
+    return () => clearTimeout(exit);
+  }, [open, isPresent, id, exitMs]);
 
   useEffect(() => {
     if (!isPresent) {
       return undefined;
     }
-    usePresentCount.setState(count => count + 1);
     return () => {
-      usePresentCount.setState(count => count - 1);
+      leavePile(id);
       reportClosed();
     };
-  }, [isPresent]);
+  }, [isPresent, id]);
 
-  return isPresent;
+  return {id, isPresent, isCovered};
 }

@@ -4,8 +4,8 @@ import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Glow} from '../../components/artwork/Glow';
 import {TextLink} from '../../components/buttons/TextLink';
-import {pageScrolling} from '../../components/layout/pageScrolling';
 import {ScreenFrame} from '../../components/layout/ScreenFrame';
+import {useFormScrolling} from '../../components/layout/useFormScrolling';
 import {useSignOut} from '../../hooks/account/exit';
 import {useUpdateProfile} from '../../hooks/account/profile';
 import {SubmitButton} from '../shared/SubmitButton';
@@ -29,7 +29,7 @@ export function ProfileSetupScreen(): ReactElement {
         <Glow color="lime" from="top" />
       </View>
       <ScrollView
-        {...pageScrolling}
+        {...useFormScrolling()}
         style={{marginTop: top}}
         contentContainerClassName="grow justify-between px-gutter pt-7">
         <ProfileFields

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, View} from 'react-native';
+import {FlatList, Platform, View} from 'react-native';
 import {SearchField} from '../../components/forms/SearchField';
 import {pageScrolling} from '../../components/layout/pageScrolling';
 import {useTabBarRoom} from '../../components/layout/useTabBarRoom';
@@ -45,6 +45,8 @@ export function ClubsScreen(): ReactElement {
         {...pageScrolling}
         {...usePullToRefresh()}
         automaticallyAdjustKeyboardInsets
+        // Android has no such insets, so its keyboard would hide the last rows.
+        keyboardDismissMode={Platform.OS === 'android' ? 'on-drag' : 'none'}
         data={rows}
         renderItem={({item}) => (
           <ClubCard club={item} distance={distanceText(here, item)} />

@@ -5,7 +5,6 @@ import {
 } from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {useBrowserEvent} from '../../hooks/useBrowserEvent';
 
@@ -18,10 +17,7 @@ export function DraftGuard({active}: {active: boolean}): ReactElement {
 
   // A browser asks its own question before a reload or a closed tab.
   useBrowserEvent('beforeunload', active, event => event.preventDefault());
-  usePreventRemove(active, ({data}) => {
-    Keyboard.dismiss();
-    setExit(data.action);
-  });
+  usePreventRemove(active, ({data}) => setExit(data.action));
 
   return (
     <ConfirmSheet

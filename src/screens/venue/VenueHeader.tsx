@@ -9,6 +9,7 @@ import {Button} from '../../components/buttons/Button';
 import {Tag} from '../../components/content/Tag';
 import {LockIcon} from '../../components/icons/icons';
 import {HeaderBar} from '../../components/layout/HeaderBar';
+import {StatusBarOnArtwork} from '../../components/layout/StatusBarOnArtwork';
 import {Text} from '../../components/Text';
 import {joinFacts} from '../../utils/format';
 
@@ -24,6 +25,7 @@ export function VenueHeader({venue}: {venue: VenueDetail}): ReactElement {
   return (
     <>
       <View className={height / fontScale < TALL_SCREEN ? 'pb-7' : 'pb-16'}>
+        <StatusBarOnArtwork barStyle="dark-content" />
         <VenueArtwork type={venue.type} />
         <HeaderBar onBack={goBack} backVariant="card">
           {clubId && clubName ? (

@@ -1,9 +1,11 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {useState} from 'react';
+import {AccessibilityInfo, ScrollView, TextInput, View} from 'react-native';
 import {ClubCrest} from '../../../src/components/artwork/ClubCrest';
 import {Stepper} from '../../../src/components/forms/Stepper';
 import {TextField} from '../../../src/components/forms/TextField';
 import {EditIcon} from '../../../src/components/icons/icons';
+import {StackScreen} from '../../../src/components/layout/StackScreen';
 import {MenuSheet} from '../../../src/components/sheets/MenuSheet';
 import {Sheet} from '../../../src/components/sheets/Sheet';
 
@@ -83,6 +85,50 @@ test('a sheet opens only once the one before it has left', async () => {
   await letSheetsSettle();
   expect(screen.queryByText('First')).toBeNull();
   expect(screen.getByText('Second')).toBeOnTheScreen();
+});
+
+test('a sheet opens over its parent, but waits for any other', async () => {
+  const sheet = (title, open, child?) => (
+    <Sheet key={title} title={title} open={open} onClose={jest.fn()}>
+      {child}
+    </Sheet>
+  );
+  render(
+    <View>
+      {[sheet('Person', true, sheet('Block', true)), sheet('Level', true)]}
+    </View>,
+  );
+  await letSheetsSettle();
+  expect(screen.getByText('Block', {hidden: true})).toBeOnTheScreen();
+  expect(screen.queryByText('Level', {hidden: true})).toBeNull();
+
+  screen.rerender(<View>{[sheet('Level', true)]}</View>);
+  await letSheetsSettle();
+  expect(screen.getByText('Level')).toBeOnTheScreen();
+});
+
+test('a screen reader says a field’s error', () => {
+  render(<TextField label="Name" value="" error="Too short" />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Too short',
+  );
+});
+
+test.each([
+  [600, [[{y: 328}]]],
+  [100, []],
+])('when the keyboard opens, a field at %i stays in view', (top, scrolls) => {
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce({
+    measureLayout: (_, report) => report(0, top, 300, 100),
+  });
+  render(<StackScreen title="New event">{null}</StackScreen>);
+  const page = screen.UNSAFE_getByType(ScrollView);
+  page.instance.getNativeScrollRef.mockReturnValueOnce({});
+
+  fireEvent(page, 'layout', {nativeEvent: {layout: {height: 400}}});
+
+  expect(page.instance.scrollTo.mock.calls).toEqual(scrolls);
 });
 
 test('a menu runs the chosen action once, after it has gone', async () => {

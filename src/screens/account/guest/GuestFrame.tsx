@@ -1,8 +1,9 @@
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
-import {ScrollView, StatusBar, useWindowDimensions, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {PitchHero} from '../../../components/artwork/PitchHero';
-import {pageScrolling} from '../../../components/layout/pageScrolling';
 import {ScreenFrame} from '../../../components/layout/ScreenFrame';
+import {StatusBarOnArtwork} from '../../../components/layout/StatusBarOnArtwork';
+import {useFormScrolling} from '../../../components/layout/useFormScrolling';
 import {Text} from '../../../components/Text';
 
 /** What the form and its footer need; the picture gets the rest. */
@@ -29,8 +30,8 @@ export function GuestFrame({
 
   return (
     <ScreenFrame surface="card" footer={footer}>
-      <StatusBar barStyle="light-content" />
-      <ScrollView {...pageScrolling} bounces={false}>
+      <StatusBarOnArtwork barStyle="light-content" />
+      <ScrollView {...useFormScrolling()} bounces={false}>
         <PitchHero height={heroHeight} />
         <View className="-mt-7 gap-4 rounded-t-sheet bg-card px-gutter pt-6">
           <View>

@@ -1,7 +1,7 @@
 import type {Instant} from '@turnout/contract';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, View} from 'react-native';
+import {View} from 'react-native';
 import {Button} from '../../../components/buttons/Button';
 import {Tappable} from '../../../components/buttons/Tappable';
 import {TextLink} from '../../../components/buttons/TextLink';
@@ -32,10 +32,6 @@ export function StartField({state, disabled}: FormPartProps): ReactElement {
   );
   const startAt = (start: Instant): void =>
     state.change({start: new Date(start).toISOString()});
-  const pick = (): void => {
-    Keyboard.dismiss();
-    setPicking(true);
-  };
 
   return (
     <View>
@@ -52,7 +48,7 @@ export function StartField({state, disabled}: FormPartProps): ReactElement {
         aria-label={`${t('hosting.start.label')} ${shown}`}
         disabled={disabled}
         className="rounded-field"
-        onPress={pick}>
+        onPress={() => setPicking(true)}>
         <FieldBox invalid={Boolean(error)}>
           <View className="flex-1 flex-row items-center gap-3 px-4 py-3">
             <Text className="flex-1">{shown}</Text>

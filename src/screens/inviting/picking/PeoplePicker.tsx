@@ -6,7 +6,7 @@ import {Card} from '../../../components/content/Card';
 import {SearchField} from '../../../components/forms/SearchField';
 import {SwitchRow} from '../../../components/forms/SwitchRow';
 import {RepeatIcon} from '../../../components/icons/icons';
-import {pageScrolling} from '../../../components/layout/pageScrolling';
+import {useFormScrolling} from '../../../components/layout/useFormScrolling';
 import {useTeammates} from '../../../hooks/inviting/sending';
 import {LinkCard} from '../link/LinkCard';
 import {SearchResults} from './SearchResults';
@@ -40,7 +40,7 @@ export function PeoplePicker({event, draft}: PeoplePickerProps): ReactElement {
   // While searching, all else makes way, so that results show above the keyboard.
   return (
     <ScrollView
-      {...pageScrolling}
+      {...useFormScrolling()}
       contentContainerClassName="grow gap-3 px-gutter pb-6 pt-1">
       <View className={isSearching ? 'hidden' : 'flex'}>
         <LinkCard event={event} />

@@ -1,7 +1,6 @@
 import {limits, type InviteResult, type List} from '@turnout/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import {Notice} from '../../../components/feedback/Notice';
 import type {useInvite} from '../../../hooks/inviting/sending';
 import {problemText} from '../../../utils/problemText';
@@ -36,10 +35,8 @@ export function SendFooter({
       ),
     );
   };
-  const send = (): void => {
-    Keyboard.dismiss();
+  const send = (): void =>
     invite.mutate({userIds: people.map(({id}) => id), scope}, {onSuccess});
-  };
 
   return (
     <>

@@ -32,6 +32,7 @@ export function CalendarPage({
     </ScrollView>
   ) : (
     <View
+      accessible
       role="progressbar"
       aria-label={t('common.loading')}
       className="gap-8 p-4 pl-16">
