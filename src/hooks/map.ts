@@ -1,7 +1,9 @@
 import {keepPreviousData, skipToken, useQuery} from '@tanstack/react-query';
 import type {Input, MapContent} from '@turnout/contract';
+import {millisecondsInMinute} from 'date-fns/constants';
 import {useEffect} from 'react';
 import {queryClient} from '../store/queryCache';
+import {useLiveUpdates} from './api/useLiveUpdates';
 import {readQuery, type Read} from './api/useRead';
 import {inPassing} from './event/detail';
 import {useServices} from './useServices';
@@ -25,6 +27,7 @@ export function useMapContent(
       ? readQuery(api, 'getMap', {query})
       : {queryKey: ['getMap'], queryFn: skipToken}),
     ...inPassing,
+    ...useLiveUpdates(millisecondsInMinute),
     placeholderData: keepPreviousData,
   });
   const lastSeen = useQuery<MapContent>({

@@ -6,6 +6,7 @@ import {
 import type {Input, List, Output, PagedName} from '@turnout/contract';
 import {useServices} from '../useServices';
 import {callAsUser} from './callAsUser';
+import type {LiveUpdates} from './useLiveUpdates';
 import {readKey} from './useRead';
 
 /** A paged list, whose data is every item loaded so far. */
@@ -21,6 +22,7 @@ function allItems<Item>({pages}: InfiniteData<List<Item>>): Item[] {
 export function usePages<Name extends PagedName>(
   name: Name,
   input: Input<Name> & {query: object},
+  options?: LiveUpdates,
 ): Pages<ItemOf<Name>> {
   const {api} = useServices();
   return useInfiniteQuery({
@@ -33,5 +35,6 @@ export function usePages<Name extends PagedName>(
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,
     select: allItems,
+    ...options,
   });
 }

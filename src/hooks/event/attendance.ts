@@ -9,6 +9,7 @@ import {
 import {useEffect} from 'react';
 import type {LocationError} from '../../device/location';
 import {useIsOffline} from '../../store/connection';
+import {useLiveUpdates} from '../api/useLiveUpdates';
 import {usePages, type Pages} from '../api/usePages';
 import {refreshReads, sendWrite, useWrite, type Write} from '../api/useWrite';
 import {locate} from '../position';
@@ -62,7 +63,11 @@ export function useAttendees(
   id: string,
   list: AttendeeListName,
 ): Pages<Attendee> {
-  return usePages('listAttendees', {params: {id}, query: {list}});
+  return usePages(
+    'listAttendees',
+    {params: {id}, query: {list}},
+    useLiveUpdates(),
+  );
 }
 
 /** The server pays moments after an event's end, so reads follow until it has. */

@@ -7,6 +7,7 @@ import type {EventSummary, ListedEvent} from '@turnout/contract';
 import {millisecondsInMinute} from 'date-fns/constants';
 import {queryClient} from '../../store/queryCache';
 import {callAsUser} from '../api/callAsUser';
+import {useLiveUpdates} from '../api/useLiveUpdates';
 import {readQuery, useRead, type Read} from '../api/useRead';
 import {useServices} from '../useServices';
 
@@ -18,7 +19,11 @@ queryClient.setQueryDefaults([PREVIEW_KEY], {meta: {fleeting: true}});
 
 export function useEvent(id: string): Read<'getEvent'> {
   // Seats go fast, so a cached event shows at once but is always checked.
-  return useRead('getEvent', {params: {id}}, {staleTime: 0});
+  return useRead(
+    'getEvent',
+    {params: {id}},
+    {staleTime: 0, ...useLiveUpdates()},
+  );
 }
 
 /** An event that is on show but not opened, and so is not kept for offline. */

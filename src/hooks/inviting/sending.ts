@@ -9,6 +9,7 @@ import {
 } from '@turnout/contract';
 import {useDebounce} from 'use-debounce';
 import {useEveryPage} from '../api/useEveryPage';
+import {useLiveUpdates} from '../api/useLiveUpdates';
 import {usePages, type Pages} from '../api/usePages';
 import {useRead, type Read} from '../api/useRead';
 import {useWrite, type Write} from '../api/useWrite';
@@ -64,7 +65,9 @@ export function useInvite(id: string): Write<'invite', InviteRequest> {
 
 export function useAnswers(id: string): Pages<SentInvitation> {
   const query = {limit: limits.pageSize.max};
-  return useEveryPage(usePages('listAnswers', {params: {id}, query}));
+  return useEveryPage(
+    usePages('listAnswers', {params: {id}, query}, useLiveUpdates()),
+  );
 }
 
 export function useNudge(id: string): Write<'nudgeInvitation'> {

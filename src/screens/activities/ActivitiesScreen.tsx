@@ -10,6 +10,7 @@ import type {TabScreenProps} from '../../navigation/routes';
 import {Cheer} from '../event/parts/Cheer';
 import {InvitationList} from '../inviting/InvitationList';
 import {TabScreen} from '../shared/TabScreen';
+import {useRefreshOnFocus} from '../shared/useRefreshOnFocus';
 import {ActivitiesHeader, listNames} from './ActivitiesHeader';
 import {ActivityList, isLive} from './ActivityList';
 
@@ -24,6 +25,7 @@ export function ActivitiesScreen({
   const past = useActivities('past');
   const all = [...(upcoming.data ?? []), ...(past.data ?? [])];
   useAwaitPayout(all.map(({event}) => event));
+  useRefreshOnFocus('listActivities');
 
   const shown =
     listNames.find(name => name === route.params?.show) ?? 'upcoming';
