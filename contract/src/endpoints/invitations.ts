@@ -35,8 +35,10 @@ export const invitationEndpoints = {
   listMyInvitations: {
     method: 'GET',
     path: '/me/invitations',
-    summary: 'Pending invitations to events still on, soonest first',
-    query: pageQuerySchema,
+    summary: 'Invitations to events still on, soonest first',
+    query: pageQuerySchema.extend({
+      state: z.enum(['pending', 'declined']).default('pending'),
+    }),
     response: listOf(incomingInvitationSchema),
   },
   acceptInvitation: {

@@ -78,8 +78,8 @@ export const invitationHandlers = {
 
   listMyInvitations(context, {query}) {
     const {db, userId, now} = context;
-    const pending = db.invitations
-      .all({toUserId: userId, state: 'pending'})
+    const invitations = db.invitations
+      .all({toUserId: userId, state: query.state})
       .map(invitation => ({
         ...invitation,
         from: db.users.get({id: invitation.fromUserId}),
@@ -88,7 +88,7 @@ export const invitationHandlers = {
           ownRegistration(context, invitation.eventId)?.waitingPlace ?? null,
       }))
       .filter(({event}) => !overProblem(event, now));
-    return paginate(pending, starting, 'asc', query);
+    return paginate(invitations, starting, 'asc', query);
   },
 
   acceptInvitation(context, {params}) {

@@ -23,7 +23,7 @@ export function listMyInvitations(
   {db, userId, now}: UserContext,
   {query}: ParsedInput<'listMyInvitations'>,
 ): Promise<Reply<'listMyInvitations'>> {
-  const pending = db
+  const invitations = db
     .selectFrom('invitations')
     .innerJoin('events', 'events.id', 'eventId')
     .select([
@@ -34,11 +34,11 @@ export function listMyInvitations(
       waitingPlaceOf(userId).as('waitingPlace'),
     ])
     .where('toUserId', '=', userId)
-    .where('state', '=', 'pending')
+    .where('state', '=', query.state)
     .where('status', '=', 'scheduled')
     .where('endsAt', '>', now);
   return paginate(
-    pending,
+    invitations,
     {by: eventStartSeconds, tie: 'events.id', direction: 'asc'},
     query,
   );

@@ -5,9 +5,11 @@ import {usePages, type Pages} from '../api/usePages';
 import {refreshReads, sendWrite, useWrite, type Write} from '../api/useWrite';
 import {useServices} from '../useServices';
 
-export function useMyInvitations(): Pages<IncomingInvitation> {
+export function useMyInvitations(
+  state: 'pending' | 'declined' = 'pending',
+): Pages<IncomingInvitation> {
   // The dates of one series can lie on different pages.
-  return useEveryPage(usePages('listMyInvitations', {query: {}}));
+  return useEveryPage(usePages('listMyInvitations', {query: {state}}));
 }
 
 // An answer takes its own button off the screen, so each hook is told up front

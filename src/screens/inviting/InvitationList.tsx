@@ -6,6 +6,7 @@ import {useTabBarRoom} from '../../components/layout/useTabBarRoom';
 import {useMyInvitations} from '../../hooks/inviting/answering';
 import {ActivityCard} from '../activities/ActivityCard';
 import {PagedList} from '../shared/PagedList';
+import {DeclinedInvitations} from './DeclinedInvitations';
 import {intoCards, type InvitedDates} from './incoming/cards';
 import {ClashWarning} from './incoming/ClashWarning';
 import {SeriesReply} from './incoming/SeriesReply';
@@ -22,6 +23,7 @@ export function InvitationList({header}: {header: ReactElement}): ReactElement {
       keyExtractor={([first]) => first.batchId}
       renderItem={({item}) => <InvitationCard dates={item} />}
       ListHeaderComponent={header}
+      footer={<DeclinedInvitations />}
       contentContainerStyle={{paddingBottom: useTabBarRoom()}}
       empty={
         <EmptyState

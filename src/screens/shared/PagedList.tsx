@@ -11,6 +11,8 @@ interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
   /** The rows to draw: the pages' items, or rows made from them. */
   rows: Item[] | undefined;
   empty: ReactElement;
+  /** Follows the last page. */
+  footer?: ReactElement;
 }
 
 /** A list with all its states, which loads the next page near its end. */
@@ -18,6 +20,7 @@ export function PagedList<Item>({
   pages,
   rows,
   empty,
+  footer,
   ...list
 }: PagedListProps<Item>): ReactElement {
   const {hasNextPage, isFetchNextPageError, fetchNextPage, error} = pages;
@@ -34,7 +37,7 @@ export function PagedList<Item>({
       data={rows}
       contentContainerClassName="grow gap-3 px-gutter pb-6 pt-4"
       ListEmptyComponent={rows ? empty : <Pending read={pages} />}
-      ListFooterComponent={hasNextPage ? nextPage : null}
+      ListFooterComponent={hasNextPage ? nextPage : footer}
       onEndReached={() =>
         hasNextPage && fetchNextPage({cancelRefetch: !pages.isFetchingNextPage})
       }

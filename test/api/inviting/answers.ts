@@ -63,7 +63,11 @@ export function answers(town: Town) {
     );
     expect(await host.invite(event, [ana])).toEqual(['declined']);
     expect(await ben.invite(event, [ana])).toEqual(['declined']);
+    const declined = () =>
+      ana.call('listMyInvitations', {query: {state: 'declined'}});
+    expect((await declined()).items).toMatchObject([{id: invitation.id}]);
     await ana.on(invitation, 'acceptInvitation');
+    expect((await declined()).items).toEqual([]);
     expect(await outcome(ana.on(invitation, 'declineInvitation'))).toBe(
       '409 already_registered',
     );

@@ -44,6 +44,20 @@ test('a clash warns and does not block', async () => {
   expect(await ana.stateAt(event)).toBe('registered');
 });
 
+test('a declined event can be found again, to register after all', async () => {
+  const ana = await town.signUp('Ana');
+  const event = await inviteTo({title: 'Futsal', inviteOnly: true}, ana);
+  await openInvitations(ana);
+
+  await press('Decline');
+  await screen.findByText('Declined');
+  await press('Futsal');
+  await press('Register');
+
+  await screen.findByText('Unregister');
+  expect(await ana.stateAt(event)).toBe('registered');
+});
+
 test('a whole series is declined after a question', async () => {
   const ana = await town.signUp('Ana');
   await inviteTo({repeatWeeks: 6}, ana);

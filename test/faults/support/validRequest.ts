@@ -45,6 +45,7 @@ function goodValues(scene, {path}) {
     cursor: `1_${event.id}`,
     list: 'going',
     when: 'upcoming',
+    state: 'pending',
     title: 'Futsal',
     description: 'Bring shoes',
     category: 'training',
