@@ -65,10 +65,7 @@ test('a code is typed in any case without its dash, and a wrong one says so', as
   consoleErrors.allow(/404/);
   const {host, event} = await hostedGame(town, {inviteOnly: true});
   const {code} = await host.on(event, 'createLink');
-  const page = await openAs(
-    await town.signUp('Ana'),
-    '/activities?show=invitations',
-  );
+  const page = await openAs(await town.signUp('Ana'), '/activities');
   const enter = async text => {
     await page.getByRole('textbox', {name: 'Invitation code'}).fill(text);
     await page.keyboard.press('Enter');

@@ -17,12 +17,15 @@ type ListName = (typeof listNames)[number];
 
 interface ActivitiesHeaderProps {
   live: Activity[];
+  /** A newcomer may have come for one invitation, and holds only its code. */
+  hasNoPlans: boolean;
   shown: ListName;
   onShow(name: ListName): void;
 }
 
 export function ActivitiesHeader({
   live,
+  hasNoPlans,
   shown,
   onShow,
 }: ActivitiesHeaderProps): ReactElement {
@@ -57,7 +60,7 @@ export function ActivitiesHeader({
         value={shown}
         onChange={onShow}
       />
-      {shown === 'invitations' && (
+      {(shown === 'invitations' || (shown === 'upcoming' && hasNoPlans)) && (
         <View className="-my-1 flex-row items-center gap-3 pl-1">
           <Text tone="quiet" className="flex-1">
             {t('activities.haveCode')}

@@ -33,6 +33,7 @@ export function ActivitiesScreen({
   const header = (
     <ActivitiesHeader
       live={live ?? []}
+      hasNoPlans={upcoming.data?.length === 0}
       shown={shown}
       onShow={show => navigation.setParams({show})}
     />
