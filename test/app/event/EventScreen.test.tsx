@@ -104,3 +104,15 @@ test('the organizer sees who has checked in and who is waiting', async () => {
     /No\. 1/,
   );
 });
+
+test('an unsent announcement is not dropped without a question', async () => {
+  const {host, event} = await hostedGame(town);
+  await open(event.id, host);
+  await press('Announce');
+  await userEvent.paste(await screen.findByLabelText('Message'), 'North court');
+  await press('Close');
+
+  await press('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});

@@ -10,6 +10,7 @@ import {Sheet} from '../../../components/sheets/Sheet';
 import {Text} from '../../../components/Text';
 import {useAnnounce} from '../../../hooks/hosting';
 import {problemText} from '../../../utils/problemText';
+import {DraftGuard} from '../../shared/DraftGuard';
 import {FormTextField} from '../../shared/FormTextField';
 import {WriteButton} from '../../shared/WriteButton';
 import type {EventSheetProps} from './EventSheetProps';
@@ -32,25 +33,30 @@ export function AnnounceSheet({
   };
 
   return (
-    <Sheet title={t('hosting.announce.title')} {...sheet}>
-      <Text tone="quiet">{t('hosting.announce.message')}</Text>
-      <FormTextField
-        control={form.control}
-        name="text"
-        label={t('hosting.announce.label')}
-        placeholder={t('hosting.announce.placeholder')}
-        limit={limits.announcement.max}
-        multiline
-      />
-      {announce.error && (
-        <Notice tone="error" message={problemText(announce.error)} />
-      )}
-      <WriteButton
-        icon={SendIcon}
-        label={t('hosting.announce.send')}
-        loading={announce.isPending}
-        onPress={form.handleSubmit(body => announce.mutate(body, {onSuccess}))}
-      />
-    </Sheet>
+    <>
+      <Sheet title={t('hosting.announce.title')} {...sheet}>
+        <Text tone="quiet">{t('hosting.announce.message')}</Text>
+        <FormTextField
+          control={form.control}
+          name="text"
+          label={t('hosting.announce.label')}
+          placeholder={t('hosting.announce.placeholder')}
+          limit={limits.announcement.max}
+          multiline
+        />
+        {announce.error && (
+          <Notice tone="error" message={problemText(announce.error)} />
+        )}
+        <WriteButton
+          icon={SendIcon}
+          label={t('hosting.announce.send')}
+          loading={announce.isPending}
+          onPress={form.handleSubmit(body =>
+            announce.mutate(body, {onSuccess}),
+          )}
+        />
+      </Sheet>
+      <DraftGuard active={form.formState.isDirty} />
+    </>
   );
 }
