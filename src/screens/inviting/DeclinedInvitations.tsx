@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/content/Card';
-import {FoldedRows} from './FoldedRows';
+import {FoldedRows} from '../../components/content/FoldedRows';
 import {SectionHeader} from '../../components/content/SectionHeader';
-import {useMyInvitations} from '../../hooks/invitations';
+import {useMyInvitations} from '../../hooks/inviting/answering';
 import {useNow} from '../../hooks/useNow';
 import {formatStart} from '../../utils/formatTime';
 import {useOpenEvent} from '../event/useOpenEvent';
