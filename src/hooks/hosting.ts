@@ -1,11 +1,4 @@
-import type {Input, WriteName} from '@turnout/contract';
-import {useWrite, type Write} from './api/useWrite';
-
-/** A write whose variables are the request's body. */
-type BodyWrite<Name extends WriteName> = Write<
-  Name,
-  Input<Name> extends {body: infer Body} ? Body : never
->;
+import {useWrite, type BodyWrite, type Write} from './api/useWrite';
 
 export function useCreateEvent(): BodyWrite<'createEvent'> {
   return useWrite('createEvent', body => ({body}));

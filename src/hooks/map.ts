@@ -4,8 +4,7 @@ import {millisecondsInMinute} from 'date-fns/constants';
 import {useEffect} from 'react';
 import {queryClient} from '../store/queryCache';
 import {useLiveUpdates} from './api/useLiveUpdates';
-import {readQuery, type Read} from './api/useRead';
-import {inPassing} from './event/detail';
+import {inPassing, readQuery, type Read} from './api/useRead';
 import {useServices} from './useServices';
 
 const LAST_SEEN_KEY = ['lastSeenMap'];

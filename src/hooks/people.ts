@@ -1,8 +1,12 @@
-import type {Input, Person} from '@turnout/contract';
+import type {Person} from '@turnout/contract';
 import {usePages, type Pages} from './api/usePages';
-import {useRead, type Read} from './api/useRead';
-import {refreshReads, useWrite, type Write} from './api/useWrite';
-import {inPassing} from './event/detail';
+import {inPassing, useRead, type Read} from './api/useRead';
+import {
+  refreshReads,
+  useWrite,
+  type BodyWrite,
+  type Write,
+} from './api/useWrite';
 
 export function usePersonCard(id: string): Read<'getPerson'> {
   return useRead('getPerson', {params: {id}}, inPassing);
@@ -43,15 +47,13 @@ export interface ReportSubject {
   id: string;
 }
 
-type Report = Input<'reportEvent'>['body'];
-
 export function useReport({
   kind,
   id,
-}: ReportSubject): Write<'reportEvent' | 'reportPerson', Report> {
+}: ReportSubject): BodyWrite<'reportEvent' | 'reportPerson'> {
   return useWrite(
     kind === 'event' ? 'reportEvent' : 'reportPerson',
-    (body: Report) => ({params: {id}, body}),
+    body => ({params: {id}, body}),
     {refreshes: []},
   );
 }

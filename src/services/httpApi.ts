@@ -12,7 +12,7 @@ import {
 import axios, {AxiosError, isAxiosError, type AxiosResponse} from 'axios';
 import type {Api, CallOptions} from './Api';
 
-const timeoutMs = 15_000;
+const TIMEOUT_MS = 15_000;
 
 export interface HttpApiOptions {
   /** The server's origin. */
@@ -43,7 +43,7 @@ function toApiError(
 export function createHttpApi({serverUrl, onResponse}: HttpApiOptions): Api {
   const http = axios.create({
     baseURL: serverUrl + apiPrefix,
-    timeout: timeoutMs,
+    timeout: TIMEOUT_MS,
     transitional: {clarifyTimeoutError: true},
     paramsSerializer: {indexes: null},
   });

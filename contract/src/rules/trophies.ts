@@ -35,3 +35,15 @@ export function trophiesCrossed(
 export function nextTier(points: number): TrophyTier | undefined {
   return trophyTiers.find(tier => points < trophyThresholds[tier]);
 }
+
+/** The highest tier that has been won of a kind. */
+export function bestTier(
+  trophies: TrophySlot[],
+  kind: TrophyKind,
+): TrophyTier | undefined {
+  return trophyTiers
+    .filter(tier =>
+      trophies.some(won => won.kind === kind && won.tier === tier),
+    )
+    .at(-1);
+}

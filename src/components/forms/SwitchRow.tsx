@@ -9,17 +9,26 @@ interface SwitchRowProps {
   subtitle: string;
   value: boolean;
   onChange(value: boolean): void;
+  disabled?: boolean;
 }
 
 export function SwitchRow({
   value,
   onChange,
+  disabled,
   ...row
 }: SwitchRowProps): ReactElement {
   return (
     <InfoRow
       {...row}
-      trailing={<Toggle label={row.title} value={value} onChange={onChange} />}
+      trailing={
+        <Toggle
+          label={row.title}
+          value={value}
+          onChange={onChange}
+          disabled={disabled}
+        />
+      }
     />
   );
 }

@@ -1,10 +1,6 @@
-import type {Input} from '@turnout/contract';
 import {setSessionToken} from '../../store/session';
 import {useTypedEmail} from '../../store/typedEmail';
-import {useWrite, type Write} from '../api/useWrite';
-
-type GuestWriteName = 'signIn' | 'signUp' | 'requestReset' | 'resetPassword';
-type GuestWrite<Name extends GuestWriteName> = Write<Name, Input<Name>['body']>;
+import {useWrite, type BodyWrite} from '../api/useWrite';
 
 const thenEnter = {
   refreshes: [],
@@ -14,18 +10,18 @@ const thenEnter = {
   },
 };
 
-export function useSignIn(): GuestWrite<'signIn'> {
+export function useSignIn(): BodyWrite<'signIn'> {
   return useWrite('signIn', body => ({body}), thenEnter);
 }
 
-export function useSignUp(): GuestWrite<'signUp'> {
+export function useSignUp(): BodyWrite<'signUp'> {
   return useWrite('signUp', body => ({body}), thenEnter);
 }
 
-export function useRequestReset(): GuestWrite<'requestReset'> {
+export function useRequestReset(): BodyWrite<'requestReset'> {
   return useWrite('requestReset', body => ({body}), {refreshes: []});
 }
 
-export function useResetPassword(): GuestWrite<'resetPassword'> {
+export function useResetPassword(): BodyWrite<'resetPassword'> {
   return useWrite('resetPassword', body => ({body}), thenEnter);
 }

@@ -1,7 +1,6 @@
-import type {Input} from '@turnout/contract';
 import {useEffect} from 'react';
 import {setSessionToken, useSession} from '../../store/session';
-import {useWrite, type Write} from '../api/useWrite';
+import {useWrite, type BodyWrite} from '../api/useWrite';
 import {useServices} from '../useServices';
 
 /** The device forgets the session at once, so this works offline too. */
@@ -14,9 +13,7 @@ export function useSignOut(): () => void {
   };
 }
 
-export function useDeleteAccount(
-  onDeleted: () => void,
-): Write<'deleteMe', Input<'deleteMe'>['body']> {
+export function useDeleteAccount(onDeleted: () => void): BodyWrite<'deleteMe'> {
   return useWrite('deleteMe', body => ({body}), {
     refreshes: [],
     onSuccess() {

@@ -1,25 +1,13 @@
-import {
-  postalCodeSchema,
-  type Input,
-  type PostalPlace,
-} from '@turnout/contract';
-import {useDebounce} from 'use-debounce';
-import {useRead} from '../api/useRead';
-import {useWrite, type Write} from '../api/useWrite';
+import {postalCodeSchema, type PostalPlace} from '@turnout/contract';
+import {inPassing, useRead} from '../api/useRead';
+import {useWrite, type BodyWrite, type Write} from '../api/useWrite';
+import {useSettledText} from '../useSettledText';
 
-const TYPING_PAUSE_MS = 250;
-
-export function useUpdateProfile(): Write<
-  'updateMe',
-  Input<'updateMe'>['body']
-> {
+export function useUpdateProfile(): BodyWrite<'updateMe'> {
   return useWrite('updateMe', body => ({body}));
 }
 
-export function useChangePassword(): Write<
-  'changePassword',
-  Input<'changePassword'>['body']
-> {
+export function useChangePassword(): BodyWrite<'changePassword'> {
   return useWrite('changePassword', body => ({body}), {refreshes: []});
 }
 
@@ -29,12 +17,12 @@ export function useResendConfirmation(): Write<'resendConfirmation'> {
 
 /** The place that a postal code names, looked up as it is typed. */
 export function usePostalPlace(typed: string): PostalPlace | null {
-  const [settled] = useDebounce(typed, TYPING_PAUSE_MS);
+  const settled = useSettledText(typed);
   const code = postalCodeSchema.safeParse(settled).data ?? '';
   const {data} = useRead(
     'findPostalCode',
     {query: {code}},
-    {enabled: code !== '', meta: {fleeting: true}},
+    {...inPassing, enabled: code !== ''},
   );
   return settled === typed ? (data?.match ?? null) : null;
 }

@@ -4,6 +4,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type {Input, Output, ReadName} from '@turnout/contract';
+import {millisecondsInMinute} from 'date-fns/constants';
 import type {Api} from '../../services/Api';
 import {useServices} from '../useServices';
 import {callAsUser} from './callAsUser';
@@ -14,6 +15,14 @@ export type ReadOptions<Name extends ReadName> = Omit<
   UseQueryOptions<Output<Name>>,
   'queryKey' | 'queryFn'
 >;
+
+/** For reads that browsing makes by the dozen: never stored, and soon dropped. */
+export const inPassing = {meta: {fleeting: true}, gcTime: millisecondsInMinute};
+
+/** What was read, unless the server has since said that it is gone. */
+export function unlessGone<Data>(read: UseQueryResult<Data>): Data | undefined {
+  return read.error?.code === 'not_found' ? undefined : read.data;
+}
 
 export function readKey<Name extends ReadName>(
   name: Name,

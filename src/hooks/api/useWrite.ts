@@ -72,6 +72,12 @@ export type Write<Name extends WriteName, Variables = void> = UseMutationResult<
   Variables
 >;
 
+/** A write whose variables are the request's body. */
+export type BodyWrite<Name extends WriteName> = Write<
+  Name,
+  Input<Name> extends {body: infer Body} ? Body : never
+>;
+
 interface WriteOptions<Name extends WriteName, Variables> {
   /** The reads that it can change. Without this, all are refreshed. */
   refreshes?: ReadName[];

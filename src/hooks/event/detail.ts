@@ -4,15 +4,11 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import type {EventSummary, ListedEvent} from '@turnout/contract';
-import {millisecondsInMinute} from 'date-fns/constants';
 import {queryClient} from '../../store/queryCache';
 import {callAsUser} from '../api/callAsUser';
 import {useLiveUpdates} from '../api/useLiveUpdates';
-import {readQuery, useRead, type Read} from '../api/useRead';
+import {inPassing, readQuery, useRead, type Read} from '../api/useRead';
 import {useServices} from '../useServices';
-
-/** For reads that browsing makes by the dozen: never stored, and soon dropped. */
-export const inPassing = {meta: {fleeting: true}, gcTime: millisecondsInMinute};
 
 const PREVIEW_KEY = 'eventPreview';
 queryClient.setQueryDefaults([PREVIEW_KEY], {meta: {fleeting: true}});

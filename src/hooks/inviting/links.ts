@@ -1,6 +1,5 @@
-import {useRead, type Read} from '../api/useRead';
+import {inPassing, useRead, type Read} from '../api/useRead';
 import {useWrite, type Write} from '../api/useWrite';
-import {inPassing} from '../event/detail';
 
 export function useLinkStatus(id: string): Read<'getLink'> {
   // It may have been replaced on another device.
@@ -26,6 +25,6 @@ export function useLinkPreview(code: string): Read<'previewLink'> {
   return useRead('previewLink', {params: {code}}, inPassing);
 }
 
-export function useOpenLink(): Write<'openLink', string> {
-  return useWrite('openLink', (code: string) => ({params: {code}}));
+export function useOpenLink(): Write<'openLink', {code: string}> {
+  return useWrite('openLink', params => ({params}));
 }

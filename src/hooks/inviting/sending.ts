@@ -4,18 +4,14 @@ import {
   nameSearchSchema,
   type ApiError,
   type Candidate,
-  type Input,
   type SentInvitation,
 } from '@turnout/contract';
-import {useDebounce} from 'use-debounce';
 import {useEveryPage} from '../api/useEveryPage';
 import {useLiveUpdates} from '../api/useLiveUpdates';
 import {usePages, type Pages} from '../api/usePages';
-import {useRead, type Read} from '../api/useRead';
-import {useWrite, type Write} from '../api/useWrite';
-import {inPassing} from '../event/detail';
-
-const TYPING_PAUSE_MS = 250;
+import {inPassing, useRead, type Read} from '../api/useRead';
+import {useWrite, type BodyWrite, type Write} from '../api/useWrite';
+import {useSettledText} from '../useSettledText';
 
 export function useTeammates(eventId: string): Read<'listTeammates'> {
   return useRead('listTeammates', {query: {eventId}});
@@ -40,7 +36,7 @@ export interface NameSearch {
 
 export function useNameSearch(eventId: string, typed: string): NameSearch {
   const wanted = nameSearchSchema.safeParse(typed).data ?? '';
-  const [q] = useDebounce(wanted, TYPING_PAUSE_MS);
+  const q = useSettledText(wanted);
   const search = useRead(
     'searchPeople',
     {query: {eventId, q}},
@@ -57,10 +53,8 @@ export function useNameSearch(eventId: string, typed: string): NameSearch {
   return {found: search.data?.items ?? [], isSearching, error, retry};
 }
 
-type InviteRequest = Input<'invite'>['body'];
-
-export function useInvite(id: string): Write<'invite', InviteRequest> {
-  return useWrite('invite', (body: InviteRequest) => ({params: {id}, body}));
+export function useInvite(id: string): BodyWrite<'invite'> {
+  return useWrite('invite', body => ({params: {id}, body}));
 }
 
 export function useAnswers(id: string): Pages<SentInvitation> {

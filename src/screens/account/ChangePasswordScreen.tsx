@@ -25,7 +25,7 @@ export function ChangePasswordScreen({
     defaultValues: {password: '', newPassword: ''},
   });
   const submit = useSubmit(form, useChangePassword(), () => {
-    showToast({tone: 'success', title: t('account.changePassword.done')});
+    showToast({title: t('account.changePassword.done')});
     navigation.goBack();
   });
 

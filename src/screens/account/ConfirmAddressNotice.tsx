@@ -13,11 +13,7 @@ export function ConfirmAddressNotice(): ReactElement | null {
   const resend = useResendConfirmation();
   const isOffline = useIsOffline();
   const onSuccess = (): void =>
-    showToast({
-      tone: 'success',
-      title: t('account.mail.resent'),
-      detail: email,
-    });
+    showToast({title: t('account.mail.resent'), detail: email});
 
   if (emailConfirmed) {
     return null;

@@ -28,7 +28,7 @@ export function ProfileScreen({
   // In an effect, so that the draft guard has let go first.
   useEffect(() => {
     if (save.isSuccess) {
-      showToast({tone: 'success', title: t('account.profile.saved')});
+      showToast({title: t('account.profile.saved')});
       navigation.popTo('Tabs', {screen: 'Map'});
     }
   }, [navigation, save.isSuccess, t]);

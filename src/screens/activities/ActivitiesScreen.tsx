@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../../components/feedback/showToast';
 import {useActivities} from '../../hooks/activities';
-import {useAwaitPayout} from '../../hooks/event/attendance';
+import {useAwaitPayout} from '../../hooks/event/useAwaitPayout';
 import {useMe} from '../../hooks/useMe';
 import type {TabScreenProps} from '../../navigation/routes';
 import {Cheer} from '../event/parts/Cheer';

@@ -8,10 +8,11 @@ import {useCheckIn} from '../../hooks/event/attendance';
 import {useNow} from '../../hooks/useNow';
 import {joinFacts} from '../../utils/format';
 import {goingText, spotsText} from '../../utils/seatText';
-import {CheckInButton, CheckInFailure} from '../event/actions/CheckInButton';
+import {CheckInButton} from '../event/actions/CheckInButton';
 import {soonText} from '../event/countdown';
 import {MarkTag} from '../event/parts/MarkTag';
 import {markOf, nextStep} from '../event/standing';
+import {WriteFailure} from '../shared/WriteFailure';
 import {ActivityCard} from './ActivityCard';
 
 export function UpcomingCard({activity}: {activity: Activity}): ReactElement {
@@ -47,7 +48,7 @@ export function UpcomingCard({activity}: {activity: Activity}): ReactElement {
       </View>
       {step === 'checkIn' && checkIn.isError && (
         <View className="py-1.5">
-          <CheckInFailure checkIn={checkIn} />
+          <WriteFailure write={checkIn} />
         </View>
       )}
     </ActivityCard>

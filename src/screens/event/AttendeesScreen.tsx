@@ -6,6 +6,7 @@ import {SectionHeader} from '../../components/content/SectionHeader';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {SegmentedControl} from '../../components/forms/SegmentedControl';
 import {StackScreen} from '../../components/layout/StackScreen';
+import {unlessGone} from '../../hooks/api/useRead';
 import {
   useAttendees,
   type AttendeeListName,
@@ -28,10 +29,10 @@ export function AttendeesScreen({
   const [person, setPerson] = useState<Attendee | null>(null);
   const people = useAttendees(eventId, list);
   const read = useEvent(eventId);
-  const event = read.data;
+  const event = unlessGone(read);
   const title = t('event.attendees.title');
 
-  if (!event || read.error?.code === 'not_found') {
+  if (!event) {
     return <PendingScreen title={title} read={read} />;
   }
   const checkedIn = event.organizer?.checkedInCount;

@@ -2,8 +2,7 @@ import type {SeriesScope} from '@turnout/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/content/Card';
-import {InfoRow} from '../../components/content/InfoRow';
-import {CheckMark} from '../../components/forms/CheckMark';
+import {RadioRow} from '../../components/forms/RadioRow';
 import {CalendarIcon, RepeatIcon} from '../../components/icons/icons';
 
 const choices = [
@@ -34,14 +33,12 @@ export function ScopeChoice({
       role="radiogroup"
       aria-label={t('hosting.scope.label')}>
       {choices.map(({scope, icon}) => (
-        <InfoRow
+        <RadioRow
           key={scope}
-          role="radio"
-          aria-checked={scope === value}
+          checked={scope === value}
           icon={icon}
           title={t(`hosting.scope.${scope}`)}
           subtitle={t(`hosting.scope.${scope}Hint`, {dates: laterDates + 1})}
-          trailing={<CheckMark checked={scope === value} />}
           onPress={() => onChange(scope)}
         />
       ))}

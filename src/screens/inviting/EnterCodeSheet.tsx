@@ -7,10 +7,9 @@ import * as z from 'zod';
 import {Sheet} from '../../components/sheets/Sheet';
 import {Text} from '../../components/Text';
 import {useOpenLink} from '../../hooks/inviting/links';
-import {useIsOffline} from '../../store/connection';
-import {problemText} from '../../utils/problemText';
 import {FormTextField} from '../shared/FormTextField';
-import {WriteButton} from '../shared/WriteButton';
+import {SubmitButton} from '../shared/SubmitButton';
+import {useSubmit} from '../shared/useSubmit';
 
 const codeFormSchema = z.object({code: linkCodeSchema});
 
@@ -26,18 +25,12 @@ export function EnterCodeSheet({
   ...sheet
 }: EnterCodeSheetProps): ReactElement {
   const {t} = useTranslation();
-  const isOffline = useIsOffline();
   const openLink = useOpenLink();
   const form = useForm({
     resolver: zodResolver(codeFormSchema),
     defaultValues: {code: ''},
   });
-  const submit = form.handleSubmit(({code}) =>
-    openLink.mutate(code, {
-      onSuccess: sheet.onClose,
-      onError: error => form.setError('code', {message: problemText(error)}),
-    }),
-  );
+  const submit = useSubmit(form, openLink, sheet.onClose);
   const finish = (): void => {
     if (openLink.data) {
       onOpened(openLink.data.eventId);
@@ -59,13 +52,9 @@ export function EnterCodeSheet({
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="go"
-        onSubmitEditing={isOffline || openLink.isPending ? undefined : submit}
+        onSubmitEditing={submit.send}
       />
-      <WriteButton
-        label={t('inviting.code.open')}
-        loading={openLink.isPending}
-        onPress={submit}
-      />
+      <SubmitButton submit={submit} label={t('inviting.code.open')} />
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {unlessGone} from '../../hooks/api/useRead';
 import {useEvent} from '../../hooks/event/detail';
 import {useEarlierEvent} from '../../hooks/inviting/sending';
 import {useMe} from '../../hooks/useMe';
@@ -13,19 +14,20 @@ export function InviteScreen(screen: ScreenProps<'Invite'>): ReactElement {
   const me = useMe();
   const {eventId, playersOf} = screen.route.params;
   const read = useEvent(eventId);
+  const event = unlessGone(read);
   const earlier = useEarlierEvent(playersOf);
   const awaitsPlayers = earlier.isLoading && !earlier.isFetched;
 
-  if (!read.data || read.error?.code === 'not_found' || awaitsPlayers) {
+  if (!event || awaitsPlayers) {
     return <PendingScreen title={t('inviting.title')} read={read} />;
   }
   return (
     <InviteViews
       key={eventId}
-      event={read.data}
+      event={event}
       preselected={without(earlier.data?.attendees ?? [], [
         me,
-        ...read.data.attendees,
+        ...event.attendees,
       ])}
       {...screen}
     />

@@ -1,12 +1,11 @@
 import type {Person} from '@turnout/contract';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {InfoRow} from '../../components/content/InfoRow';
 import {showToast} from '../../components/feedback/showToast';
 import {BlockIcon} from '../../components/icons/icons';
 import {useBlock} from '../../hooks/people';
-import {useIsOffline} from '../../store/connection';
 import {ConfirmWriteSheet} from '../shared/ConfirmWriteSheet';
+import {WriteRow} from '../shared/WriteRow';
 import {UnblockRow} from './UnblockRow';
 
 interface BlockRowProps {
@@ -16,7 +15,6 @@ interface BlockRowProps {
 
 export function BlockRow({person, isBlocked}: BlockRowProps): ReactElement {
   const {t} = useTranslation();
-  const isOffline = useIsOffline();
   const [isAsking, setAsking] = useState(false);
   const name = person.displayName;
   const block = useBlock(person.id);
@@ -30,11 +28,9 @@ export function BlockRow({person, isBlocked}: BlockRowProps): ReactElement {
       {isBlocked ? (
         <UnblockRow person={person} subtitle={t('people.block.state')} />
       ) : (
-        <InfoRow
+        <WriteRow
           icon={BlockIcon}
           title={t('people.block.action')}
-          trailing={null}
-          disabled={isOffline}
           onPress={() => setAsking(true)}
         />
       )}

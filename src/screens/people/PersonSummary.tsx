@@ -1,6 +1,6 @@
 import {
+  bestTier,
   trophyKinds,
-  trophyTiers,
   type Person,
   type Trophy,
   type TrophyKind,
@@ -16,7 +16,7 @@ import {Avatar} from '../../components/people/Avatar';
 import {Text} from '../../components/Text';
 import type {Read} from '../../hooks/api/useRead';
 import {useMe} from '../../hooks/useMe';
-import {RetryNotice} from '../shared/RetryNotice';
+import {ProblemNotice} from '../shared/ProblemNotice';
 
 interface PersonSummaryProps {
   person: Person;
@@ -65,7 +65,7 @@ function Trophies({
     );
   }
   return error ? (
-    <RetryNotice error={error} onRetry={refetch} />
+    <ProblemNotice problem={error} onRetry={refetch} />
   ) : (
     <Skeleton className="h-[116px] rounded-field" />
   );
@@ -79,11 +79,7 @@ function BestTrophy({
   trophies: Trophy[];
 }): ReactElement {
   const {t} = useTranslation();
-  const best = trophyTiers
-    .filter(tier =>
-      trophies.some(won => won.kind === kind && won.tier === tier),
-    )
-    .at(-1);
+  const best = bestTier(trophies, kind);
 
   return (
     <View accessible className="items-center">

@@ -1,8 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {InfoRow} from '../../components/content/InfoRow';
 import {WarningIcon} from '../../components/icons/icons';
-import {useIsOffline} from '../../store/connection';
+import {WriteRow} from '../shared/WriteRow';
 import {ReportSheet} from './ReportSheet';
 
 export function ReportRow({personId}: {personId: string}): ReactElement {
@@ -11,11 +10,9 @@ export function ReportRow({personId}: {personId: string}): ReactElement {
 
   return (
     <>
-      <InfoRow
+      <WriteRow
         icon={WarningIcon}
         title={t('people.report.action')}
-        trailing={null}
-        disabled={useIsOffline()}
         onPress={() => setOpen(true)}
       />
       <ReportSheet

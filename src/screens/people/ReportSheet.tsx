@@ -4,17 +4,15 @@ import type {ReactElement} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/content/Card';
-import {InfoRow} from '../../components/content/InfoRow';
-import {Notice} from '../../components/feedback/Notice';
 import {showToast} from '../../components/feedback/showToast';
-import {CheckMark} from '../../components/forms/CheckMark';
 import {Field} from '../../components/forms/Field';
+import {RadioRow} from '../../components/forms/RadioRow';
 import {Sheet} from '../../components/sheets/Sheet';
 import {Text} from '../../components/Text';
 import {useReport, type ReportSubject} from '../../hooks/people';
-import {problemText} from '../../utils/problemText';
 import {FormTextField} from '../shared/FormTextField';
-import {WriteButton} from '../shared/WriteButton';
+import {SubmitButton} from '../shared/SubmitButton';
+import {useSubmit} from '../shared/useSubmit';
 
 interface ReportSheetProps {
   subject: ReportSubject;
@@ -28,17 +26,19 @@ export function ReportSheet({
   ...sheet
 }: ReportSheetProps): ReactElement {
   const {t} = useTranslation();
-  const report = useReport(subject);
-  const {control, handleSubmit, reset} = useForm({
+  const form = useForm({
     resolver: zodResolver(reportSchema),
     defaultValues: {note: ''},
   });
-  const {field, fieldState} = useController({control, name: 'reason'});
-  const onSuccess = (): void => {
+  const {field, fieldState} = useController({
+    control: form.control,
+    name: 'reason',
+  });
+  const submit = useSubmit(form, useReport(subject), () => {
     sheet.onClose();
-    reset();
+    form.reset();
     showToast({title: t('people.report.done')});
-  };
+  });
 
   return (
     <Sheet title={t(`people.report.title.${subject.kind}`)} {...sheet}>
@@ -51,32 +51,23 @@ export function ReportSheet({
           role="radiogroup"
           aria-label={t('people.report.reason')}>
           {reportReasons.map(reason => (
-            <InfoRow
+            <RadioRow
               key={reason}
-              role="radio"
-              aria-checked={reason === field.value}
+              checked={reason === field.value}
               title={t(`people.report.reasons.${reason}`)}
-              trailing={<CheckMark checked={reason === field.value} />}
               onPress={() => field.onChange(reason)}
             />
           ))}
         </Card>
       </Field>
       <FormTextField
-        control={control}
+        control={form.control}
         name="note"
         label={t('people.report.note')}
         limit={limits.reportNote.max}
         multiline
       />
-      {report.error && (
-        <Notice tone="error" message={problemText(report.error)} />
-      )}
-      <WriteButton
-        label={t('people.report.send')}
-        loading={report.isPending}
-        onPress={handleSubmit(body => report.mutate(body, {onSuccess}))}
-      />
+      <SubmitButton submit={submit} label={t('people.report.send')} />
     </Sheet>
   );
 }

@@ -1,32 +1,29 @@
 import type {UseMutationResult} from '@tanstack/react-query';
 import type {ApiError} from '@turnout/contract';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Notice} from '../../components/feedback/Notice';
-import {problemText} from '../../utils/problemText';
+import {LocationError} from '../../device/location';
+import {LocationFailure} from './LocationFailure';
+import {ProblemNotice} from './ProblemNotice';
 
 interface WriteFailureProps<Result, Variables> {
-  write: UseMutationResult<Result, ApiError, Variables>;
+  write: UseMutationResult<Result, ApiError | LocationError, Variables>;
 }
 
 /** Why a write failed, with Retry after a timeout. */
 export function WriteFailure<Result, Variables>({
   write,
 }: WriteFailureProps<Result, Variables>): ReactElement | null {
-  const {t} = useTranslation();
   if (!write.isError) {
     return null;
   }
-  const retry = {
-    label: t('common.retry'),
-    onPress: () => write.mutate(write.variables),
-  };
-
+  const {error, variables, mutate} = write;
+  if (error instanceof LocationError) {
+    return <LocationFailure error={error} />;
+  }
   return (
-    <Notice
-      tone="error"
-      message={problemText(write.error)}
-      action={write.error.code === 'timed_out' ? retry : undefined}
+    <ProblemNotice
+      problem={error}
+      onRetry={error.code === 'timed_out' ? () => mutate(variables) : undefined}
     />
   );
 }

@@ -1,8 +1,8 @@
 import type {UseMutationResult} from '@tanstack/react-query';
 import type {ApiError} from '@turnout/contract';
-import type {FieldValues, UseFormReturn} from 'react-hook-form';
+import type {FieldValues, Path, UseFormReturn} from 'react-hook-form';
 import {useIsOffline} from '../../store/connection';
-import {showOnForm} from '../../utils/problemText';
+import {problemText} from '../../utils/problemText';
 
 export interface Submit {
   send(): void;
@@ -10,6 +10,24 @@ export interface Submit {
   /** A refusal that belongs to no field. */
   failure: string | undefined;
   canRetry: boolean;
+}
+
+/** Puts a refusal beside the fields it names, or else on the form as `root`. */
+function showOnForm<Values extends FieldValues, Parsed>(
+  form: UseFormReturn<Values, unknown, Parsed>,
+  error: ApiError,
+): void {
+  const named = Object.entries(error.fields ?? {}).filter(
+    ([field]) => field in form.getValues(),
+  );
+  for (const [field, sentence] of named) {
+    const message =
+      error.code === 'invalid_input' ? sentence : problemText(error);
+    form.setError(field as Path<Values>, {message}, {shouldFocus: true});
+  }
+  if (named.length === 0) {
+    form.setError('root', {message: problemText(error)});
+  }
 }
 
 /** Sends a valid form through a write, and shows a refusal on the form. */

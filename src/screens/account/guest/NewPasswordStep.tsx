@@ -19,8 +19,7 @@ import {OtherWayIn} from './OtherWayIn';
 function ResendCode({email}: {email: string}): ReactElement {
   const {t} = useTranslation();
   const resend = useRequestReset();
-  const onSuccess = (): void =>
-    showToast({tone: 'success', title: t('account.reset.resent')});
+  const onSuccess = (): void => showToast({title: t('account.reset.resent')});
 
   return (
     <>

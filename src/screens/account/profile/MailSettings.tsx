@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/content/Card';
 import {InfoRow} from '../../../components/content/InfoRow';
 import {SectionHeader} from '../../../components/content/SectionHeader';
-import {Toggle} from '../../../components/forms/Toggle';
+import {SwitchRow} from '../../../components/forms/SwitchRow';
 import {BellIcon, MailIcon} from '../../../components/icons/icons';
 import {useUpdateProfile} from '../../../hooks/account/profile';
 import {useMe} from '../../../hooks/useMe';
@@ -30,18 +30,13 @@ export function MailSettings(): ReactElement {
               : 'account.mail.unconfirmed',
           )}
         />
-        <InfoRow
+        <SwitchRow
           icon={BellIcon}
           title={t('account.mail.eventMail')}
           subtitle={t('account.mail.eventMailHint')}
-          trailing={
-            <Toggle
-              label={t('account.mail.eventMail')}
-              value={wanted ?? me.eventMail}
-              disabled={useIsOffline()}
-              onChange={eventMail => update.mutate({eventMail})}
-            />
-          }
+          value={wanted ?? me.eventMail}
+          disabled={useIsOffline()}
+          onChange={eventMail => update.mutate({eventMail})}
         />
       </Card>
       <WriteFailure write={update} />

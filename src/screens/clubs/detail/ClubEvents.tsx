@@ -1,8 +1,8 @@
 import type {ClubDetail, ListedEvent} from '@turnout/contract';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextLink} from '../../../components/buttons/TextLink';
 import {Card} from '../../../components/content/Card';
+import {FoldedRows} from '../../../components/content/FoldedRows';
 import {SectionHeader} from '../../../components/content/SectionHeader';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {useNow} from '../../../hooks/useNow';
@@ -12,17 +12,13 @@ import {spotsText} from '../../../utils/seatText';
 import {useOpenEvent} from '../../event/useOpenEvent';
 import {EventRow} from '../../shared/EventRow';
 
-const SHOWN_AT_FIRST = 4;
-
 function EventRows({events}: {events: ListedEvent[]}): ReactElement {
-  const {t} = useTranslation();
   const now = useNow();
   const openEvent = useOpenEvent();
-  const [limit, setLimit] = useState(SHOWN_AT_FIRST);
 
   return (
-    <>
-      {events.slice(0, limit).map(event => (
+    <FoldedRows shownAtFirst={4}>
+      {events.map(event => (
         <EventRow
           key={event.id}
           event={event}
@@ -33,13 +29,7 @@ function EventRows({events}: {events: ListedEvent[]}): ReactElement {
           onPress={() => openEvent(event)}
         />
       ))}
-      {events.length > limit && (
-        <TextLink
-          label={t('clubs.allEvents', {count: events.length})}
-          onPress={() => setLimit(Infinity)}
-        />
-      )}
-    </>
+    </FoldedRows>
   );
 }
 

@@ -3,13 +3,12 @@ import {
   type EventSummary,
   type Registration,
 } from '@turnout/contract';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ButtonProps} from '../../../components/buttons/Button';
 import {useCheckOut} from '../../../hooks/event/attendance';
 import {useNow} from '../../../hooks/useNow';
-import {ConfirmWriteSheet} from '../../shared/ConfirmWriteSheet';
-import {WriteButton} from '../../shared/WriteButton';
+import {ConfirmWriteButton} from '../../shared/ConfirmWriteButton';
 
 interface CheckOutButtonProps extends Omit<ButtonProps, 'label'> {
   event: EventSummary;
@@ -24,8 +23,6 @@ export function CheckOutButton({
   const {t} = useTranslation();
   const now = useNow('second');
   const checkOut = useCheckOut(event.id);
-  const [isAsking, setAsking] = useState(false);
-  const close = (): void => setAsking(false);
 
   const checkInAt = new Date(registration?.checkInAt ?? now);
   const {minutes} = afterCheckOut(event, checkInAt, now);
@@ -43,20 +40,11 @@ export function CheckOutButton({
         };
 
   return (
-    <>
-      <WriteButton
-        label={t('event.checkOut.action')}
-        onPress={() => setAsking(true)}
-        {...look}
-      />
-      <ConfirmWriteSheet
-        {...question}
-        open={isAsking}
-        write={checkOut}
-        cancelLabel={t('event.checkOut.keep')}
-        onConfirm={() => checkOut.mutate(undefined, {onSuccess: close})}
-        onClose={close}
-      />
-    </>
+    <ConfirmWriteButton
+      label={t('event.checkOut.action')}
+      write={checkOut}
+      question={{...question, cancelLabel: t('event.checkOut.keep')}}
+      {...look}
+    />
   );
 }

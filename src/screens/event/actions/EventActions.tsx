@@ -5,9 +5,10 @@ import {useCheckIn} from '../../../hooks/event/attendance';
 import {useNow} from '../../../hooks/useNow';
 import {PlayAgainButton} from '../../hosting/PlayAgainButton';
 import {InvitationAnswer} from '../../inviting/InvitationAnswer';
+import {WriteFailure} from '../../shared/WriteFailure';
 import {nextStep, standingIn} from '../standing';
 import {ActionRow} from './ActionRow';
-import {CheckInButton, CheckInFailure} from './CheckInButton';
+import {CheckInButton} from './CheckInButton';
 import {CheckOutButton} from './CheckOutButton';
 import {LeaveWaitingListButton, UnregisterButton} from './leaveButtons';
 import {RegisterActions} from './RegisterActions';
@@ -49,7 +50,7 @@ export function EventActions({event}: {event: EventDetail}): ReactElement {
     case 'checkIn':
       return (
         <>
-          <CheckInFailure checkIn={checkIn} />
+          <WriteFailure write={checkIn} />
           <ActionRow event={event}>
             <CheckInButton checkIn={checkIn} />
           </ActionRow>

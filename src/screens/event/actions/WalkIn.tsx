@@ -8,7 +8,8 @@ import type {ReactElement} from 'react';
 import type {CheckIn} from '../../../hooks/event/attendance';
 import {usePosition} from '../../../hooks/position';
 import {useNow} from '../../../hooks/useNow';
-import {CheckInButton, CheckInFailure} from './CheckInButton';
+import {WriteFailure} from '../../shared/WriteFailure';
+import {CheckInButton} from './CheckInButton';
 
 /** Whether someone with no seat could take one and check in, here and now. */
 export function useCanWalkIn(event: EventDetail): boolean {
@@ -29,7 +30,7 @@ export function WalkIn({event, checkIn, label}: WalkInProps): ReactElement {
 
   return (
     <>
-      {checkIn.variables?.registerFirst && <CheckInFailure checkIn={checkIn} />}
+      {checkIn.variables?.registerFirst && <WriteFailure write={checkIn} />}
       {canWalkIn && (
         <CheckInButton registerFirst checkIn={checkIn} label={label} />
       )}

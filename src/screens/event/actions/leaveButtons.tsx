@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ButtonProps} from '../../../components/buttons/Button';
 import type {Write} from '../../../hooks/api/useWrite';
@@ -6,8 +6,7 @@ import {
   useLeaveWaitingList,
   useUnregister,
 } from '../../../hooks/event/attendance';
-import {ConfirmWriteSheet} from '../../shared/ConfirmWriteSheet';
-import {WriteButton} from '../../shared/WriteButton';
+import {ConfirmWriteButton} from '../../shared/ConfirmWriteButton';
 
 type Leaving = 'unregister' | 'leaveWaitingList';
 type Look = Pick<ButtonProps, 'variant' | 'className'>;
@@ -18,29 +17,22 @@ function LeaveButton({
   ...look
 }: Look & {name: Leaving; write: Write<Leaving>}): ReactElement {
   const {t} = useTranslation();
-  const [isAsking, setAsking] = useState(false);
-  const close = (): void => setAsking(false);
+  const label = t(`event.${name}.action`);
 
   return (
-    <>
-      <WriteButton
-        label={t(`event.${name}.action`)}
-        variant="outline"
-        onPress={() => setAsking(true)}
-        {...look}
-      />
-      <ConfirmWriteSheet
-        destructive
-        open={isAsking}
-        write={write}
-        title={t(`event.${name}.title`)}
-        message={t(`event.${name}.message`)}
-        confirmLabel={t(`event.${name}.action`)}
-        cancelLabel={t(`event.${name}.keep`)}
-        onConfirm={() => write.mutate(undefined, {onSuccess: close})}
-        onClose={close}
-      />
-    </>
+    <ConfirmWriteButton
+      label={label}
+      variant="outline"
+      write={write}
+      question={{
+        destructive: true,
+        title: t(`event.${name}.title`),
+        message: t(`event.${name}.message`),
+        confirmLabel: label,
+        cancelLabel: t(`event.${name}.keep`),
+      }}
+      {...look}
+    />
   );
 }
 

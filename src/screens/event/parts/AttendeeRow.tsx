@@ -2,11 +2,10 @@ import type {Attendee} from '@turnout/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/content/Card';
-import {InfoRow} from '../../../components/content/InfoRow';
 import {Tag} from '../../../components/content/Tag';
-import {Avatar} from '../../../components/people/Avatar';
 import {useMe} from '../../../hooks/useMe';
 import {joinFacts} from '../../../utils/format';
+import {PersonRow} from '../../people/PersonRow';
 import {MarkTag} from './MarkTag';
 
 interface AttendeeRowProps {
@@ -29,9 +28,8 @@ export function AttendeeRow({
 
   return (
     <Card padding="rows" onPress={onPress}>
-      <InfoRow
-        leading={<Avatar avatarId={person.avatarId} />}
-        title={person.displayName}
+      <PersonRow
+        person={person}
         subtitle={joinFacts(
           isMe && t('event.going.you'),
           isHost && t('event.facts.host'),

@@ -36,7 +36,7 @@ export function EditEventForm({
     edit.mutate({...changes, scope: draft.scope});
   };
   const onSaved = (): void => {
-    showToast({title: t('hosting.form.saved'), tone: 'success'});
+    showToast({title: t('hosting.form.saved')});
     onDone();
   };
   const state = useEventForm({

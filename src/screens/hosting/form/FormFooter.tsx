@@ -1,8 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Notice} from '../../../components/feedback/Notice';
 import {Text} from '../../../components/Text';
-import {problemText} from '../../../utils/problemText';
+import {ProblemNotice} from '../../shared/ProblemNotice';
 import {WriteButton} from '../../shared/WriteButton';
 import type {FormPartProps} from './useEventForm';
 
@@ -22,7 +21,7 @@ export function FormFooter({
 
   const status = (): ReactNode => {
     if (refusal && !refusal.fields) {
-      return <Notice tone="error" message={problemText(refusal)} />;
+      return <ProblemNotice problem={refusal} />;
     }
     // The field at fault may have scrolled out of sight.
     if (isSubmitted && (refusal || Object.keys(errors).length > 0)) {

@@ -11,13 +11,12 @@ import {
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/buttons/Button';
-import {Notice} from '../../../components/feedback/Notice';
 import {Sheet} from '../../../components/sheets/Sheet';
 import {useNow} from '../../../hooks/useNow';
 import {useServices} from '../../../hooks/useServices';
 import {joinFacts} from '../../../utils/format';
 import {timeZoneNote} from '../../../utils/formatTime';
-import {problemText} from '../../../utils/problemText';
+import {ProblemNotice} from '../../shared/ProblemNotice';
 
 interface StartSheetProps {
   open: boolean;
@@ -58,7 +57,7 @@ export function StartSheet({
         maxDay={toLocalDay(latestStart(now), timeZone)}
         onChange={setTime}
       />
-      {problem && <Notice tone="error" message={problemText(problem)} />}
+      <ProblemNotice problem={problem} />
       <Button
         label={t('hosting.start.done')}
         disabled={problem !== null}

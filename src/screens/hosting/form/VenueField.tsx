@@ -4,9 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {VenueArtwork} from '../../../components/artwork/VenueArtwork';
 import {Card} from '../../../components/content/Card';
-import {InfoRow} from '../../../components/content/InfoRow';
-import {CheckMark} from '../../../components/forms/CheckMark';
 import {Field} from '../../../components/forms/Field';
+import {RadioRow} from '../../../components/forms/RadioRow';
 import type {FormPartProps} from './useEventForm';
 
 export function VenueField({
@@ -20,10 +19,9 @@ export function VenueField({
     <Field label={label} error={state.errorOf('venueId')} className="-mb-3">
       <Card padding="rows" role="radiogroup" aria-label={label}>
         {venues.map(({id, name, type, addressText}) => (
-          <InfoRow
+          <RadioRow
             key={id}
-            role="radio"
-            aria-checked={id === state.venue.id}
+            checked={id === state.venue.id}
             title={name}
             subtitle={addressText}
             leading={
@@ -31,7 +29,6 @@ export function VenueField({
                 <VenueArtwork type={type} />
               </View>
             }
-            trailing={<CheckMark checked={id === state.venue.id} />}
             onPress={() => state.change({venueId: id})}
           />
         ))}

@@ -3,16 +3,15 @@ import {announcementDraftSchema, limits} from '@turnout/contract';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Notice} from '../../../components/feedback/Notice';
 import {showToast} from '../../../components/feedback/showToast';
 import {SendIcon} from '../../../components/icons/icons';
 import {Sheet} from '../../../components/sheets/Sheet';
 import {Text} from '../../../components/Text';
 import {useAnnounce} from '../../../hooks/hosting';
-import {problemText} from '../../../utils/problemText';
 import {DraftGuard} from '../../shared/DraftGuard';
 import {FormTextField} from '../../shared/FormTextField';
-import {WriteButton} from '../../shared/WriteButton';
+import {SubmitButton} from '../../shared/SubmitButton';
+import {useSubmit} from '../../shared/useSubmit';
 import type {EventSheetProps} from './EventSheetProps';
 
 /** Closing it keeps the text, until that has been sent. */
@@ -21,16 +20,15 @@ export function AnnounceSheet({
   ...sheet
 }: EventSheetProps): ReactElement {
   const {t} = useTranslation();
-  const announce = useAnnounce(event.id);
   const form = useForm({
     resolver: zodResolver(announcementDraftSchema),
     defaultValues: {text: ''},
   });
-  const onSuccess = (): void => {
+  const submit = useSubmit(form, useAnnounce(event.id), () => {
     sheet.onClose();
     form.reset();
-    showToast({title: t('hosting.announce.done'), tone: 'success'});
-  };
+    showToast({title: t('hosting.announce.done')});
+  });
 
   return (
     <>
@@ -44,16 +42,10 @@ export function AnnounceSheet({
           limit={limits.announcement.max}
           multiline
         />
-        {announce.error && (
-          <Notice tone="error" message={problemText(announce.error)} />
-        )}
-        <WriteButton
+        <SubmitButton
+          submit={submit}
           icon={SendIcon}
           label={t('hosting.announce.send')}
-          loading={announce.isPending}
-          onPress={form.handleSubmit(body =>
-            announce.mutate(body, {onSuccess}),
-          )}
         />
       </Sheet>
       <DraftGuard active={form.formState.isDirty} />

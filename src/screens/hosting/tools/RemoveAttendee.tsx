@@ -1,12 +1,11 @@
 import type {Person} from '@turnout/contract';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {InfoRow} from '../../../components/content/InfoRow';
 import {showToast} from '../../../components/feedback/showToast';
 import {CancelIcon} from '../../../components/icons/icons';
 import {useRemoveAttendee} from '../../../hooks/hosting';
-import {useIsOffline} from '../../../store/connection';
 import {ConfirmWriteSheet} from '../../shared/ConfirmWriteSheet';
+import {WriteRow} from '../../shared/WriteRow';
 
 interface RemoveAttendeeProps {
   eventId: string;
@@ -20,7 +19,6 @@ export function RemoveAttendee({
   onRemoved,
 }: RemoveAttendeeProps): ReactElement {
   const {t} = useTranslation();
-  const isOffline = useIsOffline();
   const remove = useRemoveAttendee(eventId);
   const [isAsking, setAsking] = useState(false);
   const name = person.displayName;
@@ -28,19 +26,17 @@ export function RemoveAttendee({
   // The question lies over the person's card, so it has to leave first.
   const finish = (): void => {
     if (remove.isSuccess) {
-      showToast({title: t('hosting.remove.done', {name}), tone: 'success'});
+      showToast({title: t('hosting.remove.done', {name})});
       onRemoved();
     }
   };
 
   return (
     <>
-      <InfoRow
+      <WriteRow
         destructive
         icon={CancelIcon}
         title={t('hosting.remove.action')}
-        trailing={null}
-        disabled={isOffline}
         onPress={() => setAsking(true)}
       />
       <ConfirmWriteSheet

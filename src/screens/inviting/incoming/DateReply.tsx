@@ -2,12 +2,11 @@ import {toLocalDay, type IncomingInvitation} from '@turnout/contract';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Tappable} from '../../../components/buttons/Tappable';
-import {Notice} from '../../../components/feedback/Notice';
 import {Text} from '../../../components/Text';
 import {joinFacts} from '../../../utils/format';
 import {formatDay} from '../../../utils/formatTime';
-import {problemText} from '../../../utils/problemText';
 import {useOpenEvent} from '../../event/useOpenEvent';
+import {ProblemNotice} from '../../shared/ProblemNotice';
 import {WriteButton} from '../../shared/WriteButton';
 import {seatNote} from './seatNote';
 import {useReply} from './useReply';
@@ -51,7 +50,7 @@ export function DateReply({
           )}
         </View>
       </View>
-      {error && <Notice tone="error" message={problemText(error)} />}
+      <ProblemNotice problem={error} />
     </>
   );
 }

@@ -2,8 +2,7 @@ import type {ApiError} from '@turnout/contract';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {ButtonProps} from '../../../components/buttons/Button';
-import {Notice} from '../../../components/feedback/Notice';
-import {problemText} from '../../../utils/problemText';
+import {ProblemNotice} from '../../shared/ProblemNotice';
 import {WriteButton} from '../../shared/WriteButton';
 
 export interface Reply {
@@ -16,7 +15,7 @@ export interface Reply {
 export function ReplyButtons({yes, no, error}: Reply): ReactElement {
   return (
     <>
-      {error && <Notice tone="error" message={problemText(error)} />}
+      <ProblemNotice problem={error} />
       <View className="flex-row flex-wrap gap-x-3 gap-y-2">
         <WriteButton variant="outline" className="grow" {...no} />
         {yes && <WriteButton className="grow" {...yes} />}

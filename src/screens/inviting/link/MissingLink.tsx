@@ -8,7 +8,7 @@ import {LinkIcon} from '../../../components/icons/icons';
 import type {Read} from '../../../hooks/api/useRead';
 import {useCreateLink} from '../../../hooks/inviting/links';
 import {useIsOffline} from '../../../store/connection';
-import {RetryNotice} from '../../shared/RetryNotice';
+import {ProblemNotice} from '../../shared/ProblemNotice';
 import {WriteButton} from '../../shared/WriteButton';
 import {WriteFailure} from '../../shared/WriteFailure';
 
@@ -59,8 +59,8 @@ export function MissingLink({eventId, status}: MissingLinkProps): ReactElement {
   }
   const error = status.error ?? create.error;
   return error ? (
-    <RetryNotice
-      error={error}
+    <ProblemNotice
+      problem={error}
       onRetry={status.error ? status.refetch : makeLink}
     />
   ) : (

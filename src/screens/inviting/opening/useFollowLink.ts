@@ -28,9 +28,10 @@ export function useFollowLink(code: string): FollowedLink {
   const {mutate, data, error, isPending} = useOpenLink();
 
   const follow = (): void =>
-    mutate(code, {
-      onError: refusal => isVerdict(refusal) && forgetInviteLink(code),
-    });
+    mutate(
+      {code},
+      {onError: refusal => isVerdict(refusal) && forgetInviteLink(code)},
+    );
   const followIfUnanswered = useEffectEvent(() => {
     if (!data && !isPending && !isVerdict(error)) {
       follow();

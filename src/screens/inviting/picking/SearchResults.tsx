@@ -6,7 +6,7 @@ import {EmptyState} from '../../../components/feedback/EmptyState';
 import {SkeletonList} from '../../../components/feedback/SkeletonList';
 import {Text} from '../../../components/Text';
 import {useNameSearch} from '../../../hooks/inviting/sending';
-import {RetryNotice} from '../../shared/RetryNotice';
+import {ProblemNotice} from '../../shared/ProblemNotice';
 import {CandidateList} from './CandidateList';
 import {matchesFor} from './matches';
 import type {Draft} from './useDraft';
@@ -49,9 +49,7 @@ export function SearchResults({
         </Text>
       )}
       {search.isSearching && <SkeletonList count={1} />}
-      {search.error && (
-        <RetryNotice error={search.error} onRetry={search.retry} />
-      )}
+      <ProblemNotice problem={search.error} onRetry={search.retry} />
       {hasAnswer && groups.length === 0 && (
         <EmptyState
           compact

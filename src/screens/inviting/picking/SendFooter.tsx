@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../../components/feedback/Notice';
 import type {useInvite} from '../../../hooks/inviting/sending';
-import {problemText} from '../../../utils/problemText';
+import {ProblemNotice} from '../../shared/ProblemNotice';
 import {WriteButton} from '../../shared/WriteButton';
 import {ChosenPeople} from './ChosenPeople';
 import type {PersonResult} from './ResultsSheet';
@@ -43,9 +43,7 @@ export function SendFooter({
       {people.length === limit && (
         <Notice message={t('inviting.pick.limit', {limit})} />
       )}
-      {invite.error && (
-        <Notice tone="error" message={problemText(invite.error)} />
-      )}
+      <ProblemNotice problem={invite.error} />
       {people.length > 0 && <ChosenPeople draft={draft} />}
       <WriteButton
         label={t('inviting.pick.send', {count: people.length})}

@@ -1,12 +1,11 @@
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {FlatListProps} from 'react-native';
-import {Notice} from '../../../components/feedback/Notice';
 import {useTabBarRoom} from '../../../components/layout/useTabBarRoom';
 import type {Whereabouts} from '../../../hooks/position';
 import {useNow} from '../../../hooks/useNow';
 import {useIsOffline} from '../../../store/connection';
-import {problemText} from '../../../utils/problemText';
+import {ProblemNotice} from '../../shared/ProblemNotice';
 import type {Nearby} from '../useNearby';
 import {NearbyRow} from './NearbyRow';
 import {NothingListed, type Zooming} from './NothingListed';
@@ -62,16 +61,7 @@ export function useListProps(
 
 /** Says why the rows are old, unless the offline banner already does. */
 function OutOfDate({read}: Nearby): ReactElement | null {
-  const {t} = useTranslation();
-
-  if (useIsOffline() || !read.error) {
-    return null;
-  }
-  return (
-    <Notice
-      tone="error"
-      message={problemText(read.error)}
-      action={{label: t('common.retry'), onPress: read.refetch}}
-    />
+  return useIsOffline() ? null : (
+    <ProblemNotice problem={read.error} onRetry={read.refetch} />
   );
 }

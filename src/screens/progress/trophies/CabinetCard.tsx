@@ -1,5 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {trophyKinds, trophyTiers, type Trophy} from '@turnout/contract';
+import {
+  bestTier,
+  trophyKinds,
+  trophyTiers,
+  type Trophy,
+} from '@turnout/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -26,11 +31,7 @@ export function CabinetCard({trophies}: {trophies: Trophy[]}): ReactElement {
         </Text>
       </View>
       {trophyKinds.map(kind => {
-        const best = trophyTiers
-          .filter(tier =>
-            trophies.some(own => own.kind === kind && own.tier === tier),
-          )
-          .at(-1);
+        const best = bestTier(trophies, kind);
         return (
           <TrophyCup
             key={kind}
