@@ -4,7 +4,7 @@ import {createStoredStore} from '../src/store/deviceStorage';
 import {queryClient} from '../src/store/queryCache';
 import {startingPosition} from './demo/chicago';
 
-export interface Standpoint {
+interface Standpoint {
   /** Null for wherever the device really is. */
   place: (Coordinates & {name: string}) | null;
   metresOff: number;

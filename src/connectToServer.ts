@@ -6,7 +6,7 @@ import {createHttpApi} from './services/httpApi';
 import {useClockOffset} from './store/clockOffset';
 import {useSession} from './store/session';
 
-export interface ServerConnection {
+interface ServerConnection {
   api: Api;
   clock: Clock;
   pushBackend: PushBackend;

@@ -15,7 +15,7 @@ import {runDueWork} from './dueWork';
 import {describeNotification} from './endpoints/notifications';
 import {createStore, type Row, type Store} from './store';
 
-export interface FakeOptions {
+interface FakeOptions {
   clock: {now(): Date};
   world?: Partial<World>;
   /** The origin of invite links. */

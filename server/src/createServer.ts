@@ -19,7 +19,7 @@ import type {Settings} from './settings';
 import {startDueWork} from './work/dueWork';
 import {JobQueue} from './work/JobQueue';
 
-export interface ServerServices {
+interface ServerServices {
   settings: Settings;
   clock: Clock;
   /** The folder of the built browser app, if this server is to serve it. */

@@ -29,7 +29,7 @@ export interface MapCamera {
 }
 
 /** The edges of the map that other things cover, in points. */
-export interface MapPadding {
+interface MapPadding {
   top: number;
   bottom: number;
 }

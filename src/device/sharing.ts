@@ -1,4 +1,4 @@
-export interface SharedLink {
+interface SharedLink {
   title: string;
   /** Goes before the link, and does not repeat it. */
   message: string;
@@ -9,9 +9,9 @@ export interface SharedLink {
  * `copied` is what a browser with no share sheet does instead. Android can
  * report a finished share as `dismissed`, so that is never shown as a failure.
  */
-export type ShareOutcome = 'shared' | 'copied' | 'dismissed';
+type ShareOutcome = 'shared' | 'copied' | 'dismissed';
 
-export interface CalendarFile {
+interface CalendarFile {
   /** Names the file. */
   title: string;
   ics: string;

@@ -4,7 +4,7 @@ export type Subscribe<Value> = (
   listener: (value: Value) => void,
 ) => Unsubscribe;
 
-export interface Channel<Value> {
+interface Channel<Value> {
   subscribe: Subscribe<Value>;
   emit(value: Value): void;
 }

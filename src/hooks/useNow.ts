@@ -1,3 +1,4 @@
+import {toLocalDay, type LocalDay} from '@turnout/contract';
 import {useMemo, useSyncExternalStore} from 'react';
 import {createChannel} from '../device/subscription';
 import {useServices} from './useServices';
@@ -17,4 +18,8 @@ export function useNow(step: keyof typeof STEP_MS = 'minute'): Date {
     Math.floor(clock.now().getTime() / stepMs),
   );
   return useMemo(() => new Date(steps * stepMs), [steps, stepMs]);
+}
+
+export function useToday(timeZone: string): LocalDay {
+  return toLocalDay(useNow(), timeZone);
 }

@@ -4,7 +4,7 @@ export interface Clock {
   now(): Date;
 }
 
-export interface ServerClock extends Clock {
+interface ServerClock extends Clock {
   /** Takes the Date header of a response. */
   setBy(httpDate: string): void;
 }

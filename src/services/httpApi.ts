@@ -14,7 +14,7 @@ import type {Api, CallOptions} from './Api';
 
 const TIMEOUT_MS = 15_000;
 
-export interface HttpApiOptions {
+interface HttpApiOptions {
   /** The server's origin. */
   serverUrl: string;
   onResponse?(response: AxiosResponse): void;

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {create, type StoreApi, type UseBoundStore} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
 
-export type StoredStore<State> = UseBoundStore<StoreApi<State>> & {
+type StoredStore<State> = UseBoundStore<StoreApi<State>> & {
   /** Resolves once what the device held has been read. */
   restored: Promise<void>;
   /** Reads it again, for what another browser tab has written. */

@@ -18,7 +18,7 @@ export function deviceTimeZone(): string {
 // Making a formatter costs far more than using one, and lists use many.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
-export function formatInstant(
+function formatInstant(
   instant: Instant,
   timeZone: string,
   parts: Intl.DateTimeFormatOptions,
@@ -41,6 +41,11 @@ export function formatTime(instant: Instant, timeZone: string): string {
   return formatInstant(instant, timeZone, {timeStyle: 'short'});
 }
 
+/** 18, or 6 PM */
+export function formatHour(instant: Instant, timeZone: string): string {
+  return formatInstant(instant, timeZone, {hour: 'numeric'});
+}
+
 /** 18:00–19:30 */
 export function formatHours(slot: Slot, timeZone: string): string {
   return i18n.t('format.range', {
@@ -59,6 +64,11 @@ export function formatDay(
   },
 ): string {
   return formatInstant(day, 'UTC', parts);
+}
+
+/** 8 Jun */
+export function formatShortDay(day: LocalDay): string {
+  return formatDay(day, {day: 'numeric', month: 'short'});
 }
 
 const NEAR_DAYS = [

@@ -11,7 +11,7 @@ type Without<Union, Key extends PropertyKey> = Union extends unknown
 export type News = Without<Notification, 'id' | 'read' | 'createdAt'>;
 type EventNews = Extract<News, {event: NoticedEvent}>;
 
-export interface NoticeText {
+interface NoticeText {
   sentence: string;
   detail: string;
   /** Someone's own words: an announcement, or the reason for cancelling. */

@@ -1,6 +1,6 @@
 import {limits} from '../limits';
 
-export interface ProblemKind {
+interface ProblemKind {
   status: number;
   /** English, with i18next's {{placeholders}}, so the app can translate it. */
   message: string;

@@ -47,7 +47,7 @@ export function fixProblem(fix: Fix, venue: Coordinates): Problem | null {
     : null;
 }
 
-export interface CheckInAttempt {
+interface CheckInAttempt {
   event: TimedEvent;
   venue: Coordinates;
   state: RegistrationState | null;
@@ -88,7 +88,7 @@ export function activeMinutes(
   return Math.max(0, differenceInMinutes(min([until, endOf(slot)]), from));
 }
 
-export interface Attendance {
+interface Attendance {
   state: RegistrationState;
   checkInAt: Date | null;
   checkOutAt: Date | null;

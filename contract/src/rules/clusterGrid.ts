@@ -3,7 +3,7 @@ import type {Bounds} from '../schemas/map';
 const cellsAcross = 6;
 const smallestCell = 2 ** -16;
 
-export interface ClusterGrid {
+interface ClusterGrid {
   /** A cell's side in degrees. */
   cell: number;
   bounds: Bounds;

@@ -30,7 +30,7 @@ export function timeChanged(before: Slot, after: Slot): boolean {
   );
 }
 
-export function capacityProblem(
+function capacityProblem(
   capacity: number | null,
   registered: number,
 ): Problem | null {

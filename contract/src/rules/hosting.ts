@@ -90,7 +90,7 @@ export function planStarts(
   return starts;
 }
 
-export interface NewEvent extends Omit<
+interface NewEvent extends Omit<
   EventDraft,
   'start' | 'repeatWeeks' | 'hostPlays'
 > {

@@ -142,7 +142,7 @@ export function declineProblem(
     : overProblem(event, now);
 }
 
-export interface LinkOpener extends Standing {
+interface LinkOpener extends Standing {
   /** Whether there is a block between them and the sender or the host. */
   isBlocked: boolean;
 }

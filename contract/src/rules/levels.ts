@@ -16,7 +16,7 @@ export function levelsCrossed(before: number, after: number): number[] {
   return Array.from({length: levelAt(after) - from}, (_, i) => from + i + 1);
 }
 
-export interface LevelProgress {
+interface LevelProgress {
   level: number;
   pointsToNext: number;
   /** From 0 to 1. */

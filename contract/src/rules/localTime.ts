@@ -67,3 +67,10 @@ export function localDaysBetween(from: LocalDay, to: LocalDay): number {
 export function mondayOf(day: LocalDay): LocalDay {
   return addLocalDays(day, -((new Date(day).getUTCDay() + 6) % 7));
 }
+
+/** `count` days from the first on, each `step` days after the last. */
+export function daysFrom(first: LocalDay, count: number, step = 1): LocalDay[] {
+  return Array.from({length: count}, (_, index) =>
+    addLocalDays(first, index * step),
+  );
+}

@@ -4,7 +4,7 @@ import type {PointKind} from '../schemas/progress';
 
 export type PointTotals = Record<`${PointKind}Points`, number>;
 
-export const pointKindOf: Record<Category, PointKind> = {
+const pointKindOf: Record<Category, PointKind> = {
   play: 'play',
   training: 'play',
   home_game: 'support',
@@ -38,7 +38,7 @@ export interface Award extends Earning {
   userId: string;
 }
 
-export interface PayingEvent {
+interface PayingEvent {
   category: Category;
   durationMin: number;
   hostUserId: string | null;

@@ -3,7 +3,7 @@ import {holdsSeat, type Standing} from './seats';
 // Both rules also filter lists, so the server has each as SQL too. The API
 // tests hold the two forms together.
 
-export interface Viewer extends Standing {
+interface Viewer extends Standing {
   isHost: boolean;
   /** Whether either has blocked the other. */
   blockedWithHost: boolean;

@@ -7,12 +7,11 @@ import {invitationSchema} from './invitations';
 import {personSchema} from './people';
 import {venueSchema} from './venues';
 
-export const announcementSchema = z.object({
+const announcementSchema = z.object({
   id: idSchema,
   text: z.string(),
   createdAt: instantSchema,
 });
-export type Announcement = z.infer<typeof announcementSchema>;
 
 const organizerViewSchema = z.object({
   checkedInCount: countSchema.describe('Everyone who has checked in so far.'),

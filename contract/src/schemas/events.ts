@@ -11,7 +11,7 @@ export const categories = [
 export type Category = (typeof categories)[number];
 export const categorySchema = z.enum(categories);
 
-export const eventStatuses = ['scheduled', 'cancelled', 'finished'] as const;
+const eventStatuses = ['scheduled', 'cancelled', 'finished'] as const;
 export type EventStatus = (typeof eventStatuses)[number];
 
 export const eventSummarySchema = z.object({

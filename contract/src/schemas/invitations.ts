@@ -35,7 +35,7 @@ export const inviteRequestSchema = z.object({
   scope: seriesScopeSchema,
 });
 
-export const inviteOutcomes = [
+const inviteOutcomes = [
   'invited',
   'self',
   'already_registered',

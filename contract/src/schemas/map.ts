@@ -43,14 +43,13 @@ export const mapQuerySchema = boundsSchema
     path: ['south'],
     error: 'bounds_invalid',
   });
-export type MapQuery = z.infer<typeof mapQuerySchema>;
 
-export const mapVenueSchema = venueSummarySchema.extend({
+const mapVenueSchema = venueSummarySchema.extend({
   events: z.array(eventSummarySchema).describe('By start; never cancelled.'),
 });
 export type MapVenue = z.infer<typeof mapVenueSchema>;
 
-export const clusterSchema = coordinatesSchema.extend({
+const clusterSchema = coordinatesSchema.extend({
   count: countSchema.describe('Venues.'),
 });
 export type Cluster = z.infer<typeof clusterSchema>;

@@ -19,7 +19,6 @@ export const personCardSchema = personSchema.extend({
   trophies: z.array(trophySchema),
   blocked: z.boolean().describe('Whether the reader has blocked them.'),
 });
-export type PersonCard = z.infer<typeof personCardSchema>;
 
 export const nameSearchSchema = singleLine(
   limits.nameSearch,

@@ -34,7 +34,7 @@ export const rewardImageIds = [
 ] as const;
 export type RewardImageId = (typeof rewardImageIds)[number];
 
-export const rewardSchema = z.object({
+const rewardSchema = z.object({
   level: z.int(),
   title: z.string(),
   description: z.string(),

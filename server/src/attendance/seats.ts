@@ -7,7 +7,7 @@ import {notifyOfEvent} from '../notifications/notify';
 
 // Everything here needs the event to be locked.
 
-export interface Move {
+interface Move {
   from: RegistrationState | null;
   to: RegistrationState;
 }

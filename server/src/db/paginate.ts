@@ -1,7 +1,7 @@
 import {refuse, type List, type PageQuery} from '@turnout/contract';
 import {sql, type Expression, type SelectQueryBuilder} from 'kysely';
 
-export interface PageOrder {
+interface PageOrder {
   /** A whole number. */
   by: Expression<unknown>;
   /** A uuid column that settles ties. */

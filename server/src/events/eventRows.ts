@@ -99,7 +99,7 @@ export async function lockEvent(
   return viewEvent(context, id);
 }
 
-export interface SeriesPart {
+interface SeriesPart {
   event: ViewedEvent;
   following: EventRow[];
 }

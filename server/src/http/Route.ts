@@ -28,7 +28,7 @@ type UseCase<Name extends EndpointName, Result> = (
  * A write that yields an id, and the read that turns the id into the reply.
  * Only the id is kept for retries, so no name outlives its account there.
  */
-export interface WriteThenRead<Name extends EndpointName> {
+interface WriteThenRead<Name extends EndpointName> {
   run: UseCase<Name, string>;
   read(context: UserContext, id: string): Promise<Reply<Name>>;
 }

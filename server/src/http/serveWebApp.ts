@@ -2,7 +2,7 @@ import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 
-export const cacheForever = 'public, max-age=31536000, immutable';
+const cacheForever = 'public, max-age=31536000, immutable';
 
 const serverPath = /^\/(api|dev|assets|pages|mail|\.well-known)(\/|$)/;
 

@@ -9,7 +9,7 @@ import {sql, type RawBuilder} from 'kysely';
 import type {Context} from '../context';
 import type {EventRow} from '../events/eventRows';
 
-export interface Addressing {
+interface Addressing {
   userId: string;
   actorId: string | null;
 }

@@ -15,7 +15,7 @@ interface BetweenServers {
 
 type SocketServer = Server<Record<string, never>, SocketEvents, BetweenServers>;
 
-export interface Sockets {
+interface Sockets {
   push(batchId: string): void;
   close(): Promise<void>;
 }

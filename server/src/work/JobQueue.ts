@@ -15,7 +15,7 @@ export interface Jobs {
   clubNews: {eventId: string; authorId: string; dates: number};
   crowdNews: {batchId: string; userIds: string[]};
 }
-export type JobName = keyof Jobs;
+type JobName = keyof Jobs;
 
 const jobNames: JobName[] = ['mail', 'clubNews', 'crowdNews'];
 

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {LinearGradient, Stop} from 'react-native-svg';
 import {Backdrop} from './Backdrop';
 
-export interface GradientProps {
+interface GradientProps {
   from: string;
   to: string;
 }

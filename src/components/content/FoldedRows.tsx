@@ -22,7 +22,7 @@ export function FoldedRows({
       {isFolded ? children.slice(0, shownAtFirst) : children}
       {isFolded && (
         <TextLink
-          label={t('inviting.showAll', {count: children.length})}
+          label={t('common.showAll', {count: children.length})}
           onPress={() => setShowsAll(true)}
         />
       )}

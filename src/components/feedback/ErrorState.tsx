@@ -6,13 +6,11 @@ import {useAnnouncement} from './useAnnouncement';
 interface ErrorStateProps extends Pick<EmptyStateProps, 'compact'> {
   message: string;
   onRetry: () => void;
-  retrying?: boolean;
 }
 
 export function ErrorState({
   message,
   onRetry,
-  retrying,
   compact,
 }: ErrorStateProps): ReactElement {
   const {t} = useTranslation();
@@ -23,7 +21,7 @@ export function ErrorState({
       illustration="offline"
       title={t('common.errorTitle')}
       message={message}
-      action={{label: t('common.retry'), onPress: onRetry, loading: retrying}}
+      action={{label: t('common.retry'), onPress: onRetry}}
       compact={compact}
     />
   );

@@ -6,32 +6,31 @@ import type {ColorRole} from '../../theme/palette';
 import {useColors} from '../../theme/useColors';
 import {type ProgressProps, useProgress} from './useProgress';
 
+const SIZE = 92;
 const THICKNESS = 8;
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 interface ProgressRingProps extends ProgressProps {
-  size?: number;
   color?: ColorRole;
   /** Shown in the middle. */
   children?: ReactNode;
 }
 
 export function ProgressRing({
-  size = 92,
   color = 'ink',
   children,
   ...progress
 }: ProgressRingProps): ReactElement {
   const stroke = useColors()[color];
   const {filled, accessibility} = useProgress(progress);
-  const radius = (size - THICKNESS) / 2;
+  const radius = (SIZE - THICKNESS) / 2;
   const length = 2 * Math.PI * radius;
   const arc = useAnimatedProps(() => ({
     strokeDashoffset: length * (1 - filled.get()),
   }));
   const ring = {
-    cx: size / 2,
-    cy: size / 2,
+    cx: SIZE / 2,
+    cy: SIZE / 2,
     r: radius,
     fill: 'none',
     stroke,
@@ -41,12 +40,12 @@ export function ProgressRing({
   return (
     <View
       className="items-center justify-center"
-      style={{width: size, height: size}}>
+      style={{width: SIZE, height: SIZE}}>
       <View
         {...accessibility}
         className="absolute inset-0"
         style={{transform: [{rotate: '-90deg'}]}}>
-        <Svg width={size} height={size}>
+        <Svg width={SIZE} height={SIZE}>
           <Circle {...ring} strokeOpacity={0.14} />
           <AnimatedCircle
             {...ring}

@@ -4,15 +4,7 @@ import {View} from 'react-native';
 import {Card} from '../content/Card';
 import {Skeleton} from './Skeleton';
 
-interface SkeletonListProps {
-  count?: number;
-  className?: string;
-}
-
-export function SkeletonList({
-  count = 4,
-  className = '',
-}: SkeletonListProps): ReactElement {
+export function SkeletonList({count = 4}: {count?: number}): ReactElement {
   const {t} = useTranslation();
 
   return (
@@ -20,7 +12,7 @@ export function SkeletonList({
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      className={`gap-3 ${className}`}>
+      className="gap-3">
       {Array.from({length: count}, (_, place) => (
         <Card key={place} className="flex-row items-center gap-3">
           <Skeleton className="h-12 w-12 rounded-field" />

@@ -13,11 +13,9 @@ interface StepperProps {
   value: number;
   min: number;
   max: number;
-  step?: number;
   /** Shown in place of the bare number, such as a box to type it in. */
   children?: ReactNode;
   onChange: (value: number) => void;
-  disabled?: boolean;
 }
 
 export function Stepper({
@@ -25,10 +23,8 @@ export function Stepper({
   value,
   min,
   max,
-  step = 1,
   children,
   onChange,
-  disabled = false,
 }: StepperProps): ReactElement {
   const {t} = useTranslation();
 
@@ -40,8 +36,8 @@ export function Stepper({
       <StepButton
         icon={MinusIcon}
         label={t('common.decrease', {label})}
-        disabled={disabled || value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        disabled={value <= min}
+        onPress={() => onChange(Math.max(min, value - 1))}
       />
       {children ?? (
         <Text
@@ -54,8 +50,8 @@ export function Stepper({
       <StepButton
         icon={PlusIcon}
         label={t('common.increase', {label})}
-        disabled={disabled || value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        disabled={value >= max}
+        onPress={() => onChange(Math.min(max, value + 1))}
       />
     </View>
   );

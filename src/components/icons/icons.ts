@@ -37,7 +37,6 @@ export {default as SendIcon} from 'iconsax-react-native/dist/esm/Send2';
 export {default as SignOutIcon} from 'iconsax-react-native/dist/esm/Logout';
 export {default as StarIcon} from 'iconsax-react-native/dist/esm/MagicStar';
 export {default as TicketIcon} from 'iconsax-react-native/dist/esm/Ticket';
-export {default as TimerIcon} from 'iconsax-react-native/dist/esm/Timer1';
 export {default as TrashIcon} from 'iconsax-react-native/dist/esm/Trash';
 export {default as WarningIcon} from 'iconsax-react-native/dist/esm/Danger';
 export * from './glyphs';

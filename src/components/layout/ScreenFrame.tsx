@@ -6,7 +6,7 @@ import {
 } from 'react-native-safe-area-context';
 import {fills} from '../../theme/fills';
 
-export interface ScreenFrameProps {
+interface ScreenFrameProps {
   /** Holds the main button, clear of the keyboard and the home bar. */
   footer?: ReactNode;
   surface?: 'page' | 'card';

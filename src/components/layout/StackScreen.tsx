@@ -9,8 +9,6 @@ import {useFormScrolling} from './useFormScrolling';
 interface StackScreenProps {
   title: string;
   onBack?: () => void;
-  /** Icon buttons on the right of the header. */
-  actions?: ReactNode;
   glow?: GlowProps['color'];
   glowFrom?: GlowProps['from'];
   /** False for a body that scrolls itself, such as a list; it then sets its own gutters. */
@@ -22,7 +20,6 @@ interface StackScreenProps {
 export function StackScreen({
   title,
   onBack,
-  actions,
   glow,
   glowFrom,
   scroll = true,
@@ -38,7 +35,7 @@ export function StackScreen({
           <Glow color={glow} from={glowFrom} />
         </View>
       )}
-      <HeaderBar onBack={onBack} backVariant="outline" actions={actions}>
+      <HeaderBar onBack={onBack} backVariant="outline">
         <Text
           role="heading"
           variant="subheading"

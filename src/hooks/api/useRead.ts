@@ -11,7 +11,7 @@ import {callAsUser} from './callAsUser';
 
 export type Read<Name extends ReadName> = UseQueryResult<Output<Name>>;
 
-export type ReadOptions<Name extends ReadName> = Omit<
+type ReadOptions<Name extends ReadName> = Omit<
   UseQueryOptions<Output<Name>>,
   'queryKey' | 'queryFn'
 >;

@@ -41,7 +41,7 @@ export function ProfileScreen({
       onBack={navigation.goBack}
       footer={
         form.formState.isDirty && (
-          <SubmitButton submit={submit} label={t('account.profile.save')} />
+          <SubmitButton submit={submit} label={t('common.saveChanges')} />
         )
       }>
       <ProfileFields

@@ -5,8 +5,8 @@ import {View} from 'react-native';
 import {Tag} from '../../components/content/Tag';
 import {pointKindLooks} from '../../components/icons/looks';
 import {useNow} from '../../hooks/useNow';
+import {markOf} from '../event/marks';
 import {MarkTag} from '../event/parts/MarkTag';
-import {markOf} from '../event/standing';
 import {PlayAgainButton} from '../hosting/PlayAgainButton';
 import {ActivityCard} from './ActivityCard';
 

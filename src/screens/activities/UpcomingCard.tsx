@@ -10,8 +10,9 @@ import {joinFacts} from '../../utils/format';
 import {goingText, spotsText} from '../../utils/seatText';
 import {CheckInButton} from '../event/actions/CheckInButton';
 import {soonText} from '../event/countdown';
+import {markOf} from '../event/marks';
 import {MarkTag} from '../event/parts/MarkTag';
-import {markOf, nextStep} from '../event/standing';
+import {nextStep} from '../event/standing';
 import {WriteFailure} from '../shared/WriteFailure';
 import {ActivityCard} from './ActivityCard';
 

@@ -45,7 +45,7 @@ export function AttendeesScreen({
         title={event.title}
         note={
           checkedIn
-            ? t('event.attendees.checkedIn', {count: checkedIn})
+            ? t('hosting.tools.checkedIn', {count: checkedIn})
             : goingText(event)
         }
       />

@@ -9,6 +9,7 @@ import {useNow} from '../../hooks/useNow';
 import {AttendeeSheet} from '../hosting/AttendeeSheet';
 import {HostTools} from '../hosting/HostTools';
 import {UnregisterButton} from './actions/leaveButtons';
+import {involvementIn} from './marks';
 import {Announcements} from './parts/Announcements';
 import {EarnedPoints} from './parts/EarnedPoints';
 import {EventFacts} from './parts/EventFacts';
@@ -17,7 +18,7 @@ import {EventNotices} from './parts/EventNotices';
 import {GoingCard} from './parts/GoingCard';
 import {HostRow} from './parts/HostRow';
 import {LiveCard} from './parts/LiveCard';
-import {involvementIn, nextStep, standingIn} from './standing';
+import {nextStep, standingIn} from './standing';
 
 export function EventBody({event}: {event: EventDetail}): ReactElement {
   const now = useNow();

@@ -12,7 +12,7 @@ import {HeaderActions} from './actions/HeaderActions';
 import {EventBody} from './EventBody';
 import {EventPreview} from './EventPreview';
 import {Cheer} from './parts/Cheer';
-import {sumOf} from './standing';
+import {sumOf} from './points';
 
 export function EventScreen({
   route,

@@ -13,7 +13,7 @@ export function CreateClubEventScreen({
   const {t} = useTranslation();
   const read = useClub(route.params.clubId);
   const club = read.data;
-  const title = t('hosting.form.newForClub');
+  const title = t('clubs.newEvent');
   if (!club) {
     return <PendingScreen title={title} read={read} />;
   }

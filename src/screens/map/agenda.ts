@@ -1,6 +1,6 @@
 import {phaseOf, type ListedEvent, type MapVenue} from '@turnout/contract';
 
-export interface Agenda {
+interface Agenda {
   /** Soonest first. */
   ahead: ListedEvent[];
   /** Latest first. */

@@ -1,4 +1,4 @@
-import {toLocalDay, type LocalDay} from '@turnout/contract';
+import type {LocalDay} from '@turnout/contract';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -6,7 +6,7 @@ import {SectionHeader} from '../../components/content/SectionHeader';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {useTabBarRoom} from '../../components/layout/useTabBarRoom';
 import {useNotifications} from '../../hooks/notifications/inbox';
-import {useNow} from '../../hooks/useNow';
+import {useToday} from '../../hooks/useNow';
 import type {TabScreenProps} from '../../navigation/routes';
 import {deviceTimeZone, formatDayNear} from '../../utils/formatTime';
 import {PagedList} from '../shared/PagedList';
@@ -17,7 +17,7 @@ import {inboxRows, type InboxRow} from './rows';
 import {UnreadSummary} from './UnreadSummary';
 
 function DayHeading({day}: {day: LocalDay}): ReactElement {
-  const today = toLocalDay(useNow(), deviceTimeZone());
+  const today = useToday(deviceTimeZone());
   return <SectionHeader title={formatDayNear(day, today)} />;
 }
 

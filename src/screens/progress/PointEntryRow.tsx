@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Tag} from '../../components/content/Tag';
 import {pointKindLooks} from '../../components/icons/looks';
-import {useNow} from '../../hooks/useNow';
+import {useToday} from '../../hooks/useNow';
 import {joinFacts} from '../../utils/format';
 import {formatDayNear} from '../../utils/formatTime';
 import {useOpenEvent} from '../event/useOpenEvent';
@@ -19,7 +19,7 @@ export function PointEntryRow({
   const {timeZone} = event.venue;
   const day = formatDayNear(
     toLocalDay(event.start, timeZone),
-    toLocalDay(useNow(), timeZone),
+    useToday(timeZone),
   );
   const {softFill, icon} = pointKindLooks[kind];
 

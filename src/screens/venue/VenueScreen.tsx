@@ -1,8 +1,8 @@
-import {toLocalDay, type LocalDay, type VenueDetail} from '@turnout/contract';
+import type {LocalDay, VenueDetail} from '@turnout/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScreenFrame} from '../../components/layout/ScreenFrame';
-import {useNow} from '../../hooks/useNow';
+import {useToday} from '../../hooks/useNow';
 import {useVenue} from '../../hooks/venue';
 import type {ScreenProps} from '../../navigation/routes';
 import {PendingScreen} from '../shared/PendingScreen';
@@ -27,7 +27,7 @@ function VenuePage({
   route,
   navigation,
 }: ScreenProps<'Venue'> & {venue: VenueDetail}): ReactElement {
-  const today = toLocalDay(useNow(), venue.timeZone);
+  const today = useToday(venue.timeZone);
   const day = dayFromHint(route.params.day, today);
   const showDay = (shown: LocalDay): void => navigation.setParams({day: shown});
 

@@ -6,11 +6,9 @@ import {
 } from '@turnout/contract';
 import {addMinutes} from 'date-fns/addMinutes';
 import fc from 'fast-check';
-import {
-  markOf,
-  nextStep,
-  pointsOnOffer,
-} from '../../../src/screens/event/standing';
+import {markOf} from '../../../src/screens/event/marks';
+import {pointsOnOffer} from '../../../src/screens/event/points';
+import {nextStep} from '../../../src/screens/event/standing';
 import {at, fixNear, wickerPark} from '../../support/chicago';
 
 const event = {

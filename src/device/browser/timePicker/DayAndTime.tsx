@@ -1,8 +1,8 @@
 import {dayOf} from '@turnout/contract';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {formatHour} from '../../../utils/formatTime';
 import type {TimePickerProps} from '../../timePicker';
-import {formatWallClock} from './formatWallClock';
 import {MonthGrid} from './MonthGrid';
 import {NumberSelect} from './NumberSelect';
 
@@ -30,9 +30,7 @@ export function DayAndTime({
           label={t('device.timePicker.hour')}
           count={24}
           value={hour}
-          format={each =>
-            formatWallClock(`${day}T${each}:00`, {hour: 'numeric'})
-          }
+          format={each => formatHour(`${day}T${each}:00Z`, 'UTC')}
           onChange={picked => onChange(`${day}T${picked}:${minute}`)}
         />
         <NumberSelect

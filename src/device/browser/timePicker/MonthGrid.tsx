@@ -6,7 +6,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import {formatDay} from './formatWallClock';
+import {formatDay} from '../../../utils/formatTime';
 import {MonthHeader} from './MonthHeader';
 import {addMonths, daysAround, firstWeekdayOf, monthOf} from './months';
 

@@ -1,4 +1,4 @@
-import {addLocalDays, dayOf, type LocalDay} from '@turnout/contract';
+import {addLocalDays, dayOf, daysFrom, type LocalDay} from '@turnout/contract';
 
 const WEEKS_SHOWN = 6;
 const MONDAY = 1;
@@ -32,7 +32,5 @@ export function addMonths(day: LocalDay, months: number): LocalDay {
 export function daysAround(day: LocalDay, firstWeekday: number): LocalDay[] {
   const first = `${monthOf(day)}-01`;
   const lead = (new Date(first).getUTCDay() - firstWeekday + 7) % 7;
-  return Array.from({length: WEEKS_SHOWN * 7}, (_, index) =>
-    addLocalDays(first, index - lead),
-  );
+  return daysFrom(addLocalDays(first, -lead), WEEKS_SHOWN * 7);
 }

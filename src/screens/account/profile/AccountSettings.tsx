@@ -30,7 +30,7 @@ export function AccountSettings(): ReactElement {
         />
         <InfoRow
           icon={BlockIcon}
-          title={t('account.profile.blocked')}
+          title={t('people.blocked.title')}
           onPress={() => navigate('BlockedPeople')}
         />
         <InfoRow

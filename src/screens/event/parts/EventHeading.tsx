@@ -7,7 +7,8 @@ import {LockIcon} from '../../../components/icons/icons';
 import {categoryLooks} from '../../../components/icons/looks';
 import {Text} from '../../../components/Text';
 import {useNow} from '../../../hooks/useNow';
-import {markOf, pointsOnOffer, type Involvement} from '../standing';
+import {markOf, type Involvement} from '../marks';
+import {pointsOnOffer} from '../points';
 import {MarkTag} from './MarkTag';
 
 export function EventHeading(involvement: Involvement): ReactElement {

@@ -50,7 +50,7 @@ export function GoingCard({
         </Text>
         {count > 0 && (
           <TextLink
-            label={t('event.going.seeAll')}
+            label={t('common.seeAll')}
             className="-my-3"
             onPress={() =>
               navigation.navigate('Attendees', {eventId: event.id})

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Tag} from '../../../components/content/Tag';
 import type {Fill} from '../../../theme/fills';
-import type {Mark} from '../standing';
+import type {Mark} from '../marks';
 
 const markFills: Record<Mark, Fill> = {
   cancelled: 'dangerSoft',

@@ -61,7 +61,7 @@ export function EditEventForm({
     <EventFormScreen
       state={state}
       title={t('hosting.form.edit')}
-      submitLabel={t('hosting.form.save')}
+      submitLabel={t('common.saveChanges')}
       frozen={frozen}
       intro={
         <ScopeChoice

@@ -80,7 +80,7 @@ export function EventFormScreen({
         {values.hostClubId === null && (
           <SwitchRow
             icon={LockIcon}
-            title={t('hosting.form.inviteOnly')}
+            title={t('event.inviteOnly')}
             subtitle={t('hosting.form.inviteOnlyHint')}
             value={values.inviteOnly}
             onChange={inviteOnly => change({inviteOnly})}

@@ -6,14 +6,14 @@ import {Tag} from '../../../components/content/Tag';
 import {Icon} from '../../../components/icons/Icon';
 import {CheckIcon, WarningIcon} from '../../../components/icons/icons';
 import {Text} from '../../../components/Text';
-import {formatDay} from '../../../utils/formatTime';
+import {formatShortDay} from '../../../utils/formatTime';
 
 function isFree({start, takenBy}: SeriesDate): boolean {
   return start !== null && takenBy === null;
 }
 
 function nameOf({localTime}: SeriesDate): string {
-  return formatDay(dayOf(localTime), {month: 'short', day: 'numeric'});
+  return formatShortDay(dayOf(localTime));
 }
 
 /** The dates that a series would skip and why, then those that it would get. */

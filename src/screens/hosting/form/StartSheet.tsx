@@ -59,7 +59,7 @@ export function StartSheet({
       />
       <ProblemNotice problem={problem} />
       <Button
-        label={t('hosting.start.done')}
+        label={t('common.done')}
         disabled={problem !== null}
         onPress={confirm}
       />

@@ -22,7 +22,7 @@ const detailsSchema = z.object({
   nextFreeStart: z.string(),
 });
 
-export interface Clash {
+interface Clash {
   message: string;
   /** Absent when it is a later date of the series that clashes. */
   wayOut?: {label: string; start: string};

@@ -11,7 +11,6 @@ import {
   type EventFields,
   type Slot,
 } from '@turnout/contract';
-import type {Control} from 'react-hook-form';
 import * as z from 'zod';
 import {
   nextQuarterHour,
@@ -37,7 +36,6 @@ export const eventFormSchema = eventDraftSchema.required().extend({
 
 export type FormValues = z.input<typeof eventFormSchema>;
 export type ParsedForm = z.output<typeof eventFormSchema>;
-export type FormControl = Control<FormValues, unknown, ParsedForm>;
 
 /** What an address may say of a new event's time. */
 export interface TimeHints {

@@ -25,7 +25,7 @@ export function InviteOffer({event}: {event: EventDetail}): ReactElement {
         <WriteButton
           size="small"
           icon={InviteIcon}
-          label={t('hosting.offer.action')}
+          label={t('inviting.title')}
           className="-mb-1 mt-1.5"
           onPress={() => navigate('Invite', {eventId: event.id})}
         />

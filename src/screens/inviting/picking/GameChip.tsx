@@ -7,7 +7,7 @@ import {CheckMark} from '../../../components/forms/CheckMark';
 import {AvatarStack} from '../../../components/people/AvatarStack';
 import {Text} from '../../../components/Text';
 import {joinFacts} from '../../../utils/format';
-import {formatDay} from '../../../utils/formatTime';
+import {formatShortDay} from '../../../utils/formatTime';
 import type {Draft} from './useDraft';
 
 /** Chooses all of a past game's players at once. */
@@ -35,10 +35,7 @@ export function GameChip({
         </Text>
         <Text variant="caption" tone="quiet">
           {joinFacts(
-            formatDay(toLocalDay(start, timeZone), {
-              day: 'numeric',
-              month: 'short',
-            }),
+            formatShortDay(toLocalDay(start, timeZone)),
             t('inviting.pick.players', {count: players.length}),
           )}
         </Text>

@@ -53,11 +53,7 @@ export function ResultsSheet({
             onSeeAnswers();
           }}
         />
-        <Button
-          className="grow"
-          label={t('inviting.results.done')}
-          onPress={onClose}
-        />
+        <Button className="grow" label={t('common.done')} onPress={onClose} />
       </View>
     </Sheet>
   );

@@ -1,4 +1,3 @@
-import {toLocalDay} from '@turnout/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -6,7 +5,7 @@ import {Button} from '../../../components/buttons/Button';
 import {Chip} from '../../../components/forms/Chip';
 import {Sheet, type SheetProps} from '../../../components/sheets/Sheet';
 import {Text} from '../../../components/Text';
-import {useNow} from '../../../hooks/useNow';
+import {useToday} from '../../../hooks/useNow';
 import {deviceTimeZone} from '../../../utils/formatTime';
 import {datesText} from './datesText';
 import {DayGrid} from './DayGrid';
@@ -23,7 +22,7 @@ export function DateSheet({
   ...sheet
 }: DateSheetProps): ReactElement {
   const {t} = useTranslation();
-  const today = toLocalDay(useNow(), deviceTimeZone());
+  const today = useToday(deviceTimeZone());
 
   return (
     <Sheet title={t('map.dates.title')} {...sheet}>
@@ -52,7 +51,7 @@ export function DateSheet({
         chosen={daysOf({dates, hidePast: true}, today)}
         onPick={day => onChange(pickDay(dates, day))}
       />
-      <Button label={t('map.dates.done')} onPress={sheet.onClose} />
+      <Button label={t('common.done')} onPress={sheet.onClose} />
     </Sheet>
   );
 }

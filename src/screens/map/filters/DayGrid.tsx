@@ -1,4 +1,10 @@
-import {addLocalDays, limits, mondayOf, type LocalDay} from '@turnout/contract';
+import {
+  addLocalDays,
+  daysFrom,
+  limits,
+  mondayOf,
+  type LocalDay,
+} from '@turnout/contract';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -16,10 +22,6 @@ import type {DaySpan} from './filters';
 
 const WEEKS_SHOWN = 4;
 const DAYS_SHOWN = WEEKS_SHOWN * 7;
-
-function daysFrom(first: LocalDay, length: number, step = 1): LocalDay[] {
-  return Array.from({length}, (_, index) => addLocalDays(first, index * step));
-}
 
 interface DayGridProps {
   today: LocalDay;

@@ -1,5 +1,5 @@
 import {i18n} from '../../../../translations';
-import {formatDay} from '../../../utils/formatTime';
+import {formatDay, formatShortDay} from '../../../utils/formatTime';
 import type {Dates} from './filters';
 
 /** Next 7 days, Tue 8 Jun, or 8 Jun–12 Jun */
@@ -10,8 +10,6 @@ export function datesText(dates: Dates): string {
   if (dates.first === dates.last) {
     return formatDay(dates.first);
   }
-  const [from, to] = [dates.first, dates.last].map(day =>
-    formatDay(day, {day: 'numeric', month: 'short'}),
-  );
+  const [from, to] = [dates.first, dates.last].map(formatShortDay);
   return i18n.t('format.range', {from, to});
 }

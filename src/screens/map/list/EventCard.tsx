@@ -15,7 +15,7 @@ import {formatTime} from '../../../utils/formatTime';
 import {goingText, spotsText} from '../../../utils/seatText';
 import {soonText} from '../../event/countdown';
 import {MarkTag} from '../../event/parts/MarkTag';
-import {pointsOnOffer} from '../../event/standing';
+import {pointsOnOffer} from '../../event/points';
 import {useOpenEvent} from '../../event/useOpenEvent';
 import {EventRow} from '../../shared/EventRow';
 

@@ -23,7 +23,7 @@ export function VenuePin(): ReactElement {
   );
 }
 
-export interface EventPinProps {
+interface EventPinProps {
   category: Category;
   count: number;
   isFinished: boolean;

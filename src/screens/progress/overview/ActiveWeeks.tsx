@@ -6,14 +6,10 @@ import {Card} from '../../../components/content/Card';
 import {SectionHeader} from '../../../components/content/SectionHeader';
 import {Text} from '../../../components/Text';
 import {useActiveWeeks} from '../../../hooks/progress/points';
-import {formatDay} from '../../../utils/formatTime';
+import {formatShortDay} from '../../../utils/formatTime';
 import {Pending} from '../../shared/Pending';
 
 const BAR_HEIGHT = {min: 6, max: 84};
-
-function weekName({monday}: ActiveWeek): string {
-  return formatDay(monday, {day: 'numeric', month: 'short'});
-}
 
 interface BarProps {
   week: ActiveWeek;
@@ -33,7 +29,7 @@ function Bar({week, most, isCurrent}: BarProps): ReactElement {
       role="img"
       aria-label={t('progress.weeks.bar', {
         count: minutes,
-        week: weekName(week),
+        week: formatShortDay(week.monday),
       })}
       className="flex-1 items-center gap-1">
       <Text variant="tag" tone="quiet" maxFontSizeMultiplier={1.2}>
@@ -65,7 +61,7 @@ function Chart({weeks}: {weeks: ActiveWeek[]}): ReactElement {
       </View>
       <View className="flex-row justify-between px-1">
         <Text variant="caption" tone="quiet">
-          {weeks[0] && weekName(weeks[0])}
+          {weeks[0] && formatShortDay(weeks[0].monday)}
         </Text>
         <Text variant="caption" tone="quiet">
           {t('progress.weeks.current')}

@@ -16,7 +16,7 @@ export function RecentPoints(): ReactElement {
   const pages = usePointEntries();
   const latest = pages.data?.slice(0, SHOWN);
   const seeAll = {
-    label: t('progress.history.seeAll'),
+    label: t('common.seeAll'),
     onPress: () => navigate('PointHistory'),
   };
 

@@ -67,7 +67,7 @@ export function VoucherSheet({
       <Text variant="caption" tone="quiet" className="text-center">
         {t('progress.rewards.keep')}
       </Text>
-      <Button label={t('progress.rewards.done')} onPress={onClose} />
+      <Button label={t('common.done')} onPress={onClose} />
     </Sheet>
   );
 }

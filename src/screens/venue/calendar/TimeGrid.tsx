@@ -3,7 +3,7 @@ import {useLayoutEffect, useRef, useState, type ReactElement} from 'react';
 import {Platform, ScrollView, View} from 'react-native';
 import {pageScrolling} from '../../../components/layout/pageScrolling';
 import {Text} from '../../../components/Text';
-import {formatInstant, formatTime} from '../../../utils/formatTime';
+import {formatHour, formatTime} from '../../../utils/formatTime';
 import type {CalendarView} from '../layout/days';
 import {scaleOf, usefulMinute} from '../layout/focus';
 import {OVERHANG_MIN, type Grid} from '../layout/grid';
@@ -67,7 +67,7 @@ function ScaledGrid({
               style={{width: axisWidth}}>
               {view === 'day'
                 ? formatTime(hour, venue.timeZone)
-                : formatInstant(hour, venue.timeZone, {hour: 'numeric'})}
+                : formatHour(hour, venue.timeZone)}
             </Text>
             <View className="h-px flex-1 bg-hairline" />
           </View>

@@ -1,5 +1,6 @@
 import {
   addLocalDays,
+  daysFrom,
   localDaysBetween,
   mondayOf,
   startOfLocalDay,
@@ -35,8 +36,7 @@ export function hoursOf({start, durationMin}: DaySpan): Date[] {
 }
 
 export function weekOf(day: LocalDay): LocalDay[] {
-  const monday = mondayOf(day);
-  return Array.from({length: 7}, (_, days) => addLocalDays(monday, days));
+  return daysFrom(mondayOf(day), 7);
 }
 
 /** The day that an address asks for, if it is a real and likely one. */

@@ -40,7 +40,7 @@ export interface Grid {
   columns: Column[];
 }
 
-export interface GridFacts {
+interface GridFacts {
   entries: CalendarEntry[];
   timeZone: string;
   now: Date;
