@@ -13,8 +13,9 @@ function mayHaveHappened(error: unknown): boolean {
 }
 
 /**
- * Sends a write under a new id or, if the very same write got no clear answer
- * last time, under that one's id. So every button is its own safe Retry.
+ * Sends a write under a new id or, if the very same write has had no clear
+ * answer yet, under that one's id. So a double tap writes once, and every
+ * button is its own safe Retry.
  */
 export async function withRequestId<Result>(
   name: WriteName,
@@ -25,12 +26,20 @@ export async function withRequestId<Result>(
   const request = JSON.stringify([name, input]);
   const earlier = unanswered.get(subject);
   const id = earlier?.request === request ? earlier.id : uuid();
-  unanswered.delete(subject);
+  const forget = (): void => {
+    if (unanswered.get(subject)?.id === id) {
+      unanswered.delete(subject);
+    }
+  };
+
+  unanswered.set(subject, {request, id});
   try {
-    return await send(id);
+    const result = await send(id);
+    forget();
+    return result;
   } catch (error) {
-    if (mayHaveHappened(error)) {
-      unanswered.set(subject, {request, id});
+    if (!mayHaveHappened(error)) {
+      forget();
     }
     throw error;
   }

@@ -88,3 +88,27 @@ test('an event that is over keeps its answers, with nothing left to chase', asyn
   await screen.findByText('Ana');
   expect(screen.queryByText('Nudge')).toBeNull();
 });
+
+test('a double tap sends once, and reports the invitation as sent', async () => {
+  await town.signUp('Zelda');
+  const {host, event} = await hostedGame(town);
+  await openInvite(host, event);
+  fireEvent.changeText(await screen.findByLabelText('Search by name'), 'zelda');
+  await press('checkbox', /Zelda/);
+
+  const send = screen.getByRole('button', {name: /^(Invite|Send) /});
+  fireEvent.press(send);
+  fireEvent.press(send);
+
+  expect(await screen.findByText(/invitation sent/i)).toBeOnTheScreen();
+});
+
+test('opened by its address, it leads back to its event', async () => {
+  const {host, event} = await hostedGame(town);
+  await openInvite(host, event);
+  await screen.findByLabelText('Search by name');
+
+  await press('button', 'Back');
+
+  expect(await screen.findByText('Host tools')).toBeOnTheScreen();
+});
