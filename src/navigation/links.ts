@@ -1,4 +1,4 @@
-import type {LinkingOptions} from '@react-navigation/native';
+import {getStateFromPath, type LinkingOptions} from '@react-navigation/native';
 import type {GuestRoutes, MemberRoutes} from './routes';
 
 // A link can arrive before its reader is signed in, so links from outside reach
@@ -8,6 +8,16 @@ const addressOnly = {
   prefixes: [],
   getInitialURL: () => null,
   subscribe: () => undefined,
+};
+
+/** Puts the event beneath `events/:id/edit`, say, so that Back leads there. */
+const withParentScreen: typeof getStateFromPath = (path, config) => {
+  const state = getStateFromPath(path, config);
+  const parentPath = path.replace(/\/[^/?]+\/?(\?.*)?$/, '');
+  const parent = parentPath && getStateFromPath(parentPath, config);
+  return state && parent
+    ? {routes: [...parent.routes, ...state.routes.slice(1)]}
+    : state;
 };
 
 export const guestLinks: LinkingOptions<GuestRoutes> = {
@@ -24,6 +34,7 @@ export const guestLinks: LinkingOptions<GuestRoutes> = {
 
 export const memberLinks: LinkingOptions<MemberRoutes> = {
   ...addressOnly,
+  getStateFromPath: withParentScreen,
   config: {
     initialRouteName: 'Tabs',
     screens: {
