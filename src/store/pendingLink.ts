@@ -13,6 +13,10 @@ export const usePendingLink = createStoredStore<PendingLink>('pendingLink', {
   inviteCode: null,
 });
 
+export function useIsInvited(): boolean {
+  return usePendingLink(link => link.inviteCode !== null);
+}
+
 export function setPendingLink(
   path: string | null,
   inviteCode: string | null = null,

@@ -62,7 +62,9 @@ function waysToJoin(code: string, settings: Settings): SafeHtml {
     <a class="button lime" href="turnout://invite/${code}">Join in the app</a>
     <a class="button outline" href="/invite/${code}">Continue in the browser</a>
     ${storeLinks(settings)}
-    <small>Just installed? Enter code <b class="code">${code}</b></small>
+    <small
+      >Just installed? Enter <b class="code">${code}</b> in Activities</small
+    >
   `;
 }
 

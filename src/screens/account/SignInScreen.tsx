@@ -3,9 +3,11 @@ import {signInSchema} from '@turnout/contract';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/buttons/Button';
 import {TextLink} from '../../components/buttons/TextLink';
 import {useSignIn} from '../../hooks/account/entry';
 import type {GuestScreenProps} from '../../navigation/routes';
+import {useIsInvited} from '../../store/pendingLink';
 import {PendingInviteCard} from '../inviting/PendingInviteCard';
 import {SubmitButton} from '../shared/SubmitButton';
 import {useSubmit} from '../shared/useSubmit';
@@ -22,19 +24,26 @@ export function SignInScreen({
     defaultValues: {email: '', password: ''},
   });
   const submit = useSubmit(form, useSignIn());
+  // Whoever follows an invite link is as likely to be new as to be back.
+  const isInvited = useIsInvited();
+  const greeting = isInvited ? 'invited' : 'signIn';
+  const toSignUp = {
+    label: t('account.signIn.toSignUp'),
+    onPress: () => navigation.navigate('SignUp'),
+  };
 
   return (
     <GuestFrame
-      title={t('account.signIn.title')}
-      subtitle={t('account.signIn.subtitle')}
+      title={t(`account.${greeting}.title`)}
+      subtitle={t(`account.${greeting}.subtitle`)}
       footer={
         <>
           <SubmitButton submit={submit} label={t('account.signIn.submit')} />
-          <OtherWayIn
-            question={t('account.signIn.newHere')}
-            label={t('account.signIn.toSignUp')}
-            onPress={() => navigation.navigate('SignUp')}
-          />
+          {isInvited ? (
+            <Button role="link" variant="lime" {...toSignUp} />
+          ) : (
+            <OtherWayIn question={t('account.signIn.newHere')} {...toSignUp} />
+          )}
         </>
       }>
       <PendingInviteCard />
