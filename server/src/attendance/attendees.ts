@@ -35,7 +35,7 @@ export async function listAttendees(
     .where('state', 'in', query.list === 'waiting' ? ['waiting'] : seatStates);
   return paginate(
     attendees,
-    {by: sql`seq`, tie: 'userId', direction: 'asc'},
+    {by: sql`seq`, tie: 'eventId', direction: 'asc'},
     query,
   );
 }

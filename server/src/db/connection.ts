@@ -28,6 +28,8 @@ export function openPool(databaseUrl: string, size: number): Pool {
     max: size,
     application_name: 'turnout',
     connectionTimeoutMillis: 10_000,
+    // A connection's plans and caches make it several times quicker than a new one.
+    idleTimeoutMillis: 0,
     // Without probes, a database that vanishes with no goodbye is awaited forever.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,

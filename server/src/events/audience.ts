@@ -5,7 +5,7 @@ import type {EventRow} from './eventRows';
 import {seatStateList} from './visibility';
 
 /** The people an event concerns: going, waiting, or invited with no answer. */
-export function audienceOf(
+function audienceOf(
   event: string | Expression<unknown>,
 ): RawBuilder<{userId: string}> {
   return sql`
@@ -13,6 +13,14 @@ export function audienceOf(
     where event_id = ${event} and (state in ${seatStateList} or state = 'waiting')
     union select to_user_id from invitations
     where event_id = ${event} and state = 'pending'`;
+}
+
+/** Unlike IN, this looks up the one user rather than list the whole audience. */
+export function concerns(
+  event: Expression<unknown>,
+  user: Expression<unknown>,
+): RawBuilder<boolean> {
+  return sql`exists (select from (${audienceOf(event)}) audience where user_id = ${user})`;
 }
 
 /** Tells everyone whom these dates concern, bar the actor. */

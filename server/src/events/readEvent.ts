@@ -10,7 +10,7 @@ import {
   venueJson,
 } from '../db/json';
 import {preparedJson, type JsonText} from '../db/prepared';
-import {audienceOf} from './audience';
+import {concerns} from './audience';
 import {organizedBy, seatStateList, visibleTo} from './visibility';
 
 const reader = sql`$2::uuid`;
@@ -38,7 +38,7 @@ const announcements = sql`array(
   select json_build_object('id', id, 'text', text, 'createdAt', ${isoText('created_at')})
   from announcements
   where event_id = events.id
-    and (access.organizes or ${reader} in (${audienceOf(sql`announcements.event_id`)}))
+    and (access.organizes or ${concerns(sql`announcements.event_id`, reader)})
   order by seq desc)`;
 
 const organizerView = sql`case when access.organizes then (

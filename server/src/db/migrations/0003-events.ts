@@ -50,10 +50,12 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       check_in_at timestamptz,
       check_out_at timestamptz,
       minutes integer check (minutes between 0 and 240),
-      primary key (event_id, user_id) include (state, seq),
+      primary key (event_id, user_id),
       check ((state in ('checked_in', 'completed')) = (check_in_at is not null)),
       check ((state = 'completed') = (minutes is not null))
     );
+    create index on registrations (event_id, seq) include (user_id, state);
+    create index registrations_waiting on registrations (event_id, seq) where state = 'waiting';
     create index on registrations (user_id, state) include (event_id);
     comment on column registrations.seq is 'Order of joining, which is also the order of the waiting list.';
 
