@@ -6,6 +6,7 @@ import {IconButton} from '../buttons/IconButton';
 import {CloseIcon} from '../icons/icons';
 import {Text} from '../Text';
 import {SheetPanel} from './SheetPanel';
+import {useCloseOnLeave} from './useCloseOnLeave';
 import {ParentSheetContext, useSheetPresence} from './useSheetPresence';
 
 export interface SheetProps {
@@ -26,6 +27,7 @@ export interface SheetProps {
  */
 export function Sheet({onClosed, ...props}: SheetProps): ReactElement | null {
   const {id, isPresent, isCovered} = useSheetPresence(props.open, onClosed);
+  useCloseOnLeave(props.open, props.onClose);
 
   if (!isPresent) {
     return null;
