@@ -37,7 +37,7 @@ export function MainTabBar({
         },
       ]}
       activeKey={state.routeNames[state.index] ?? 'Map'}
-      onSelect={name => navigation.navigate(name)}
+      onSelect={name => navigation.navigate(name, undefined, {merge: true})}
     />
   );
 }
