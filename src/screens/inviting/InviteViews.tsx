@@ -84,6 +84,7 @@ export function InviteViews({
         results={results}
         onClose={() => setResults([])}
         onSeeAnswers={() => show('answers')}
+        onDone={navigation.goBack}
       />
       <DraftGuard active={draft.isDirty && !problem} />
     </StackScreen>

@@ -1,5 +1,5 @@
 import type {InviteOutcome, Person} from '@turnout/contract';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/buttons/Button';
@@ -20,22 +20,27 @@ interface ResultsSheetProps {
   results: PersonResult[];
   onClose(): void;
   onSeeAnswers(): void;
+  /** Runs once the sheet has gone, so it may leave the screen. */
+  onDone(): void;
 }
 
 export function ResultsSheet({
   results,
   onClose,
   onSeeAnswers,
+  onDone,
 }: ResultsSheetProps): ReactElement {
   const {t} = useTranslation();
+  const [isDone, setDone] = useState(false);
   const sent = results.filter(({result}) => result === 'invited');
   const skipped = results.filter(({result}) => result !== 'invited');
 
   return (
     <Sheet
-      open={results.length > 0}
+      open={results.length > 0 && !isDone}
       title={t('inviting.results.title', {count: sent.length})}
-      onClose={onClose}>
+      onClose={onClose}
+      onClosed={() => isDone && onDone()}>
       <Card padding="rows">
         <FoldedRows shownAtFirst={Math.max(6, skipped.length)}>
           {[...skipped, ...sent].map(row => (
@@ -53,7 +58,11 @@ export function ResultsSheet({
             onSeeAnswers();
           }}
         />
-        <Button className="grow" label={t('common.done')} onPress={onClose} />
+        <Button
+          className="grow"
+          label={t('common.done')}
+          onPress={() => setDone(true)}
+        />
       </View>
     </Sheet>
   );
