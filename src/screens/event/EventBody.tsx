@@ -9,6 +9,7 @@ import {useNow} from '../../hooks/useNow';
 import {AttendeeSheet} from '../hosting/AttendeeSheet';
 import {HostTools} from '../hosting/HostTools';
 import {UnregisterButton} from './actions/leaveButtons';
+import {SeriesRow} from './parts/SeriesRow';
 import {involvementIn} from './marks';
 import {Announcements} from './parts/Announcements';
 import {EarnedPoints} from './parts/EarnedPoints';
@@ -38,6 +39,7 @@ export function EventBody({event}: {event: EventDetail}): ReactElement {
       )}
       <EarnedPoints event={event} />
       <EventFacts event={event}>
+        {event.laterDates > 0 && <SeriesRow event={event} />}
         <HostRow event={event} onOpenPerson={setPerson} />
       </EventFacts>
       {event.description ? (

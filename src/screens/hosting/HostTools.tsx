@@ -16,7 +16,7 @@ export function HostTools({event}: {event: EventDetail}): ReactElement | null {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const phase = phaseOf(event, useNow());
-  const {id: eventId, organizer, laterDates} = event;
+  const {id: eventId, organizer} = event;
   if (!organizer || phase === 'cancelled') {
     return null;
   }
@@ -29,15 +29,7 @@ export function HostTools({event}: {event: EventDetail}): ReactElement | null {
         <InviteOffer event={event} />
       )}
       <Card padding="rows">
-        <SectionHeader
-          title={t('hosting.tools.title')}
-          note={
-            laterDates > 0
-              ? t('hosting.tools.laterDates', {count: laterDates})
-              : undefined
-          }
-          className="py-1.5"
-        />
+        <SectionHeader title={t('hosting.tools.title')} className="py-1.5" />
         {!isOver && (
           <HostActions event={event} canCancel={phase === 'upcoming'} />
         )}

@@ -116,3 +116,14 @@ test('an unsent announcement is not dropped without a question', async () => {
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('a weekly event leads to its later dates', async () => {
+  const maya = await town.signUp('Maya');
+  const {event} = await hostedGame(town, {repeatWeeks: 3});
+  await open(event.id, maya);
+
+  await press(/2 more dates/);
+  await press(/Mar 8/);
+
+  expect(await screen.findByText('1 more date')).toBeOnTheScreen();
+});
