@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {attemptLimits, endOf} from '@turnout/contract';
 import {Linking} from 'react-native';
 import {usePendingLink} from '../../../src/store/pendingLink';
@@ -134,4 +134,20 @@ test('after too many wrong codes a link is kept, and works later', async () => {
   fireEvent.press(await button('Retry'));
 
   expect(await button('Accept')).toBeEnabled();
+});
+
+test('a link closes the sheet that was open when it came', async () => {
+  const {ana, link} = await sharedLink();
+  await launchApp(town.backend, {as: ana, link: 'turnout://activities'});
+  fireEvent.press(await button('Enter a code'));
+  await screen.findByLabelText('Invitation code');
+
+  await wakeWith(link);
+
+  await button('Accept');
+  await waitFor(() =>
+    expect(
+      screen.queryByLabelText('Invitation code', {hidden: true}),
+    ).toBeNull(),
+  );
 });
