@@ -31,7 +31,7 @@ export function connectToServer(serverUrl: string): ServerConnection {
   const clock = createServerClock(useClockOffset);
   const api = createHttpApi({
     serverUrl,
-    onResponse: ({headers}) => clock.setBy(headers.date),
+    onResponse: ({headers}) => clock.setBy(String(headers.date)),
   });
   return {api, clock, pushBackend: createPushBackend(api, serverUrl)};
 }

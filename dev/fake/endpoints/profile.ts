@@ -56,7 +56,7 @@ function eraseNameFromTitles({db, user}: UserContext): void {
       .all({targetId: event.id})
       .flatMap(({notice}) => ('event' in notice ? notice.event : []));
     for (const titled of [event, ...noticed]) {
-      if (mentionsName(titled.title, user.displayName ?? '')) {
+      if (mentionsName(titled.title, user.displayName)) {
         titled.title = namelessTitle;
       }
     }

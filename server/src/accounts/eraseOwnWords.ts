@@ -22,7 +22,7 @@ async function eraseNameFromTitles({db, userId}: UserContext): Promise<void> {
     .execute();
   const named = titles
     .map(({title}) => title)
-    .filter(title => mentionsName(title, displayName ?? ''));
+    .filter(title => mentionsName(title, displayName));
   if (named.length === 0) {
     return;
   }

@@ -46,7 +46,7 @@ export function PhoneMap({
     lastRegion.current = region;
     onSettle(toBounds(region), toCamera(region, width));
     if (earlyMove.current) {
-      moveTo(earlyMove.current);
+      void moveTo(earlyMove.current);
     }
   }
 

@@ -36,7 +36,9 @@ export function watchNotificationTaps(): Subscribe<string> {
   notifee.onForegroundEvent(handleEvent);
   // iOS sends the launching tap as an event too, so asking would repeat it.
   if (Platform.OS === 'android') {
-    notifee.getInitialNotification().then(launch => tap(launch?.notification));
+    void notifee
+      .getInitialNotification()
+      .then(launch => tap(launch?.notification));
   }
 
   return createChannel<string>(listener => {

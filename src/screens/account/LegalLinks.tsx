@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking, View} from 'react-native';
 import {TextLink} from '../../components/buttons/TextLink';
+import {showToast} from '../../components/feedback/showToast';
 import {useAppConfig} from '../../hooks/useAppConfig';
 
 /** The operator's terms and privacy pages, where there are any. */
@@ -12,6 +13,11 @@ export function LegalLinks(): ReactElement {
     {label: t('account.terms'), url: config?.termsUrl},
     {label: t('account.privacy'), url: config?.privacyUrl},
   ];
+  // A phone refuses when it has no browser, or its browser is locked.
+  const openPage = (url: string): void =>
+    void Linking.openURL(url).catch(() =>
+      showToast({tone: 'error', title: t('common.errorTitle'), detail: url}),
+    );
 
   return (
     <View className="flex-row flex-wrap justify-center gap-x-6">
@@ -21,7 +27,7 @@ export function LegalLinks(): ReactElement {
             key={label}
             role="link"
             label={label}
-            onPress={() => Linking.openURL(url)}
+            onPress={() => openPage(url)}
           />
         ) : null,
       )}

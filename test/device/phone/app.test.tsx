@@ -1,22 +1,13 @@
 import {EventType} from '@notifee/react-native';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {BackHandler, DeviceEventEmitter, Linking} from 'react-native';
+import {BackHandler, DeviceEventEmitter, Linking, Platform} from 'react-native';
 import {openFakeBackend} from '../../support/fakeBackend';
 import {launchApp} from '../../support/phone/launchApp';
-import {isOurWarning} from '../../support/phone/libraryWarnings';
+import {expectQuietConsole} from '../../support/phone/quietConsole';
 import {townOn} from '../../support/Town';
 
 const town = townOn(openFakeBackend);
-const errors = jest.spyOn(console, 'error');
-const warnings = jest.spyOn(console, 'warn');
-
-// Tabs and lists update from their own timers, which can fire between steps.
-const isAboutTheApp = ([text]) => !String(text).includes('not wrapped in act');
-
-afterEach(() => {
-  expect(errors.mock.calls.filter(isAboutTheApp)).toEqual([]);
-  expect(warnings.mock.calls.filter(isOurWarning)).toEqual([]);
-});
+expectQuietConsole();
 
 test('a member can open all five tabs', async () => {
   await launchApp(town.backend, {as: await town.signUp('Maya')});
@@ -27,6 +18,23 @@ test('a member can open all five tabs', async () => {
     await act(async () => fireEvent.press(tab));
     await waitFor(() => expect(tab).toBeSelected());
   }
+});
+
+test('Back from the reset code returns to the address on Android alone', async () => {
+  const onBack = jest.spyOn(BackHandler, 'addEventListener');
+  await launchApp(town.backend);
+  fireEvent.press(await screen.findByText('Forgot password?'));
+  fireEvent.changeText(screen.getByLabelText('E-mail'), 'maya@example.org');
+  fireEvent.press(screen.getByText('Send code'));
+  await screen.findByText('Check your inbox');
+
+  await act(async () => onBack.mock.calls.findLast(([, hear]) => hear()));
+
+  const title = Platform.select({
+    android: 'Reset your password',
+    ios: 'Welcome back',
+  });
+  expect(screen.getByText(title)).toBeOnTheScreen();
 });
 
 describe('an event opens', () => {

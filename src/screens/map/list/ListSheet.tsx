@@ -16,6 +16,7 @@ import Animated, {
 import {Tappable} from '../../../components/buttons/Tappable';
 import {useTabBarRoom} from '../../../components/layout/useTabBarRoom';
 import {sheetChrome} from '../../../components/sheets/sheetChrome';
+import {useAndroidBack} from '../../shared/useAndroidBack';
 import {FILTER_BAR_HEIGHT} from '../filters/FilterBar';
 import type {ListProps} from './useListProps';
 
@@ -66,6 +67,8 @@ export function ListSheet({
 
   const isRaised = stop === stops.raised;
   const raise = (): void => sheet.current?.expand();
+  useAndroidBack(isRaised, () => sheet.current?.snapToIndex(stops.resting));
+
   // The list scrolls only once raised, and a wheel or a keyboard cannot drag.
   const raiseInBrowser = Platform.select<object>({
     web: {
