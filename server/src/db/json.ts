@@ -1,4 +1,10 @@
-import type {ListedEvent, Person, Venue} from '@turnout/contract';
+import type {
+  EventSummary,
+  ListedEvent,
+  Person,
+  Venue,
+  VenueSummary,
+} from '@turnout/contract';
 import {sql, type Expression, type RawBuilder} from 'kysely';
 
 // The API's shapes as SQL, shared by fixed queries and built ones. They read
@@ -8,15 +14,46 @@ export function isoText(column: string): RawBuilder<string> {
   return sql`to_char(${sql.raw(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
-export const eventSummaryFields = sql`
-  'id', events.id, 'title', events.title, 'category', events.category,
-  'start', ${isoText('events.start')}, 'durationMin', events.duration_min,
-  'capacity', events.capacity, 'registeredCount', events.registered_count,
-  'status', events.status, 'inviteOnly', events.invite_only`;
+type Shape = Record<string, Expression<unknown>>;
 
-export const venueSummaryFields = sql`
-  'id', venues.id, 'name', venues.name, 'type', venues.type,
-  'lat', venues.lat, 'lng', venues.lng, 'timeZone', venues.time_zone`;
+/** As the arguments of json_build_object. */
+function fieldsOf(shape: Shape): RawBuilder<unknown> {
+  return sql.join(
+    Object.entries(shape).flatMap(([name, value]) => [sql.lit(name), value]),
+  );
+}
+
+/** As a select list. Many rows turn into JSON faster than as many objects. */
+export function columnsOf(shape: Shape): RawBuilder<unknown> {
+  return sql.join(
+    Object.entries(shape).map(
+      ([name, value]) => sql`${value} as "${sql.raw(name)}"`,
+    ),
+  );
+}
+
+export const eventSummary = {
+  id: sql`events.id`,
+  title: sql`events.title`,
+  category: sql`events.category`,
+  start: isoText('events.start'),
+  durationMin: sql`events.duration_min`,
+  capacity: sql`events.capacity`,
+  registeredCount: sql`events.registered_count`,
+  status: sql`events.status`,
+  inviteOnly: sql`events.invite_only`,
+} satisfies Record<keyof EventSummary, unknown>;
+export const eventSummaryFields = fieldsOf(eventSummary);
+
+export const venueSummary = {
+  id: sql`venues.id`,
+  name: sql`venues.name`,
+  type: sql`venues.type`,
+  lat: sql`venues.lat`,
+  lng: sql`venues.lng`,
+  timeZone: sql`venues.time_zone`,
+} satisfies Record<keyof VenueSummary, unknown>;
+const venueSummaryFields = fieldsOf(venueSummary);
 
 export const venueJson = sql<Venue>`json_build_object(${venueSummaryFields},
   'addressText', venues.address_text, 'clubId', venues.club_id,

@@ -38,8 +38,9 @@ async function listCandidates(
     ? standingAt(await viewEvent(context, eventId), userId)
     : sql<null>`null`;
   const candidates = await db
+    .with('teammates', () => teammatesOf(userId))
     .selectFrom('users')
-    .leftJoin(teammatesOf(userId).as('teammates'), 'teammates.userId', 'id')
+    .leftJoin('teammates', 'teammates.userId', 'id')
     .select([
       ...personColumns,
       sql<number>`coalesce(games, 0)`.as('gamesTogether'),
@@ -58,7 +59,9 @@ export function listTeammates(
   context: UserContext,
   {query}: ParsedInput<'listTeammates'>,
 ): Promise<List<Candidate>> {
-  return listCandidates(context, query.eventId, sql`games > 0`);
+  // Given a join and a long record, PostgreSQL would rather scan every user.
+  const ids = sql`array(select user_id from teammates)`;
+  return listCandidates(context, query.eventId, sql`id = any(${ids})`);
 }
 
 export async function searchPeople(

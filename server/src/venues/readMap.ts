@@ -6,7 +6,7 @@ import {
 } from '@turnout/contract';
 import {sql} from 'kysely';
 import type {UserContext} from '../context';
-import {eventSummaryFields, venueSummaryFields} from '../db/json';
+import {columnsOf, eventSummary, venueSummary} from '../db/json';
 import {preparedJson, type JsonText} from '../db/prepared';
 import {visibleTo} from '../events/visibility';
 import {readClusters} from './clusters';
@@ -15,12 +15,12 @@ import {inViewport, viewportValues} from './viewport';
 
 // At a venue with too many to send, finished events give way to those to come.
 const events = sql`array(
-  select summary from (
-    select start, json_build_object(${eventSummaryFields}) as summary from events
+  select chosen from (
+    select ${columnsOf(eventSummary)} from events
     where venue_id = venues.id and ${inRange(sql`$7`, sql`$8`)}
       and category = any($9) and ${visibleTo(sql`$10::uuid`)}
-    order by status = 'finished', start limit ${sql.lit(limits.mapEventsPerVenue)}
-  ) chosen order by start)`;
+    order by status = 'finished', events.start limit ${sql.lit(limits.mapEventsPerVenue)}
+  ) chosen order by start collate "C")`;
 
 /** Null when the view holds too many venues to send one by one. */
 const readPins = preparedJson(
@@ -30,8 +30,8 @@ const readPins = preparedJson(
       select id, name, type, lat, lng, time_zone from venues
       where ${inViewport} limit ${sql.lit(limits.mapVenues + 1)})
     select json_build_object('clusters', '[]'::json, 'venues', array(
-      select json_build_object(${venueSummaryFields}, 'events', ${events})
-      from in_view venues
+      select pin from (
+        select ${columnsOf(venueSummary)}, ${events} as events from in_view venues) pin
     ))::text as json
     where (select count(*) from in_view) <= ${sql.lit(limits.mapVenues)}`,
 );
