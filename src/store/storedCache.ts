@@ -30,7 +30,26 @@ function serializeNewest(client: PersistedClient): string {
       ({queryKey}, place) => place < STORED_QUERIES || queryKey[0] === 'getMe',
     )
     .map(query => ({...query, state: {...query.state, ...restoredState}}));
-  return JSON.stringify({...client, clientState: {mutations: [], queries}});
+  return serializeToFit({...client, clientState: {mutations: [], queries}});
+}
+
+/** Android stores a value of over 2 MB, but cannot read it back. */
+const STORED_CHARACTERS = 1_500_000;
+
+/** Leaves out the longest answers, until the rest fit. */
+function serializeToFit(client: PersistedClient): string {
+  const text = JSON.stringify(client);
+  if (text.length <= STORED_CHARACTERS) {
+    return text;
+  }
+  const {queries} = client.clientState;
+  const lengths = queries.map(query => JSON.stringify(query).length);
+  const longest = lengths.lastIndexOf(Math.max(...lengths));
+  const rest = queries.filter((_, place) => place !== longest);
+  return serializeToFit({
+    ...client,
+    clientState: {mutations: [], queries: rest},
+  });
 }
 
 /** Saves are delayed, so one can come due after its session has ended. */
