@@ -1,11 +1,10 @@
 import {password} from '../test/support/Backend';
 import {at} from '../test/support/chicago';
 import {outcome} from '../test/support/Caller';
+import {button, field} from './support/controls';
 import {expect, test} from './support/test';
 
-const field = (page, name) => page.getByRole('textbox', {name, exact: true});
-const press = (page, name) =>
-  page.getByRole('button', {name, exact: true}).click();
+const press = (page, name) => button(page, name).click();
 
 test('acceptance check 1: a new user sets up a profile with avatar 5', async ({
   openAs,

@@ -1,7 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {at} from '../test/support/chicago';
 import {homeGame, hostedGame} from '../test/support/scenes';
-import {button, confirm} from './support/controls';
+import {button, confirm, heading} from './support/controls';
 import {positionNear, standAt} from './support/position';
 import {expect, test} from './support/test';
 
@@ -151,7 +151,6 @@ test('browser Back, reload and deep links keep to the right screen', async ({
   const [maya, sam] = await town.signUpAll('Maya', 'Sam Reyes');
   const {event, club} = await homeGame(town, {}, [sam]);
   const page = await openAs(maya);
-  const heading = name => page.getByRole('heading', {name, exact: true});
 
   await page.getByRole('button', {name: /^Home game 18:00/}).click();
   await button(page, 'See all').click();
@@ -167,7 +166,7 @@ test('browser Back, reload and deep links keep to the right screen', async ({
 
   await page.goto(`/events/${event.id}`);
   await button(page, 'Back').click();
-  await expect(heading('Near you')).toBeVisible();
+  await expect(heading(page, 'Near you')).toBeVisible();
 
   await page.goto(`/events/${club.id}`);
   await expect(page.getByText('This is no longer available.')).toBeVisible();

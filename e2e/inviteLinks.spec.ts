@@ -1,5 +1,5 @@
 import {answer, hostedGame} from '../test/support/scenes';
-import {button, confirm} from './support/controls';
+import {button, confirm, field} from './support/controls';
 import {expect, test} from './support/test';
 
 const withClipboard = {permissions: ['clipboard-read', 'clipboard-write']};
@@ -35,17 +35,16 @@ test('a stranger follows a link to an invite-only event, signs up, reloads midwa
   await page.getByRole('link', {name: 'Continue in the browser'}).click();
   await expect(button(page, 'Sign in')).toBeVisible();
   await expect(page.getByText('Hana invited you to')).toBeVisible();
-  await page.getByText('Create an account').click();
-  const field = name => page.getByRole('textbox', {name, exact: true});
+  await page.getByRole('link', {name: 'Create an account'}).click();
   await expect(button(page, 'Create account')).toBeVisible();
-  await field('E-mail').fill('noor@example.org');
-  await field('Password').fill('a long password');
+  await field(page, 'E-mail').fill('noor@example.org');
+  await field(page, 'Password').fill('a long password');
   await button(page, 'Create account').click();
 
-  await expect(field('Display name')).toBeVisible();
+  await expect(field(page, 'Display name')).toBeVisible();
   await page.reload();
   await page.getByRole('radio', {name: 'Avatar 5', exact: true}).click();
-  await field('Display name').fill('Noor');
+  await field(page, 'Display name').fill('Noor');
   await button(page, 'Start exploring').click();
   await button(page, 'Accept').click();
   await expect(button(page, 'Unregister')).toBeVisible();

@@ -33,7 +33,9 @@ test('acceptance check 6: 20 points on top of 240 bring level 2, a reward and a 
   await expect(claim).toHaveCount(0);
 
   await page.getByRole('tab', {name: 'Notifications'}).click();
-  await expect(page.getByRole('button', {name: /level 2/i})).toBeVisible();
+  await expect(
+    page.getByRole('button', {name: /^New level.*level 2/}),
+  ).toBeVisible();
 });
 
 test('acceptance check 7: 1,000 Support points colour the Supersupporter Bronze slot', async ({

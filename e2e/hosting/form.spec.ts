@@ -5,11 +5,10 @@ import {
   playThrough,
   titles,
 } from '../../test/support/scenes';
+import {button, heading} from '../support/controls';
 import {expect, test} from '../support/test';
 import {
-  button,
   dialStart,
-  heading,
   newEventPath,
   pickStart,
   startField,

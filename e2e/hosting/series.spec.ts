@@ -1,7 +1,8 @@
 import {at} from '../../test/support/chicago';
 import {calendar, hostedGame, inTurn} from '../../test/support/scenes';
+import {button, heading} from '../support/controls';
 import {expect, test} from '../support/test';
-import {button, heading, pickStart, titleField} from './steps';
+import {pickStart, titleField} from './steps';
 
 const title = 'Tuesday 3-on-3';
 const on = (time, days) => days.map(day => at(time, `2027-${day}`));

@@ -1,11 +1,6 @@
 import type {Page} from '@playwright/test';
+import {button} from '../support/controls';
 import {expect} from '../support/test';
-
-export const button = (scope, name) =>
-  scope.getByRole('button', {name, exact: true});
-
-export const heading = (page: Page, name) =>
-  page.getByRole('heading', {name, exact: true});
 
 export const titleField = (page: Page) =>
   page.getByRole('textbox', {name: 'Title'});

@@ -1,7 +1,7 @@
 import {at} from '../../test/support/chicago';
 import {hostedGame} from '../../test/support/scenes';
+import {button} from '../support/controls';
 import {expect, test} from '../support/test';
-import {button} from './steps';
 
 test('acceptance check 5: the host gains 90 Influence points exactly once', async ({
   town,

@@ -1,7 +1,8 @@
 import {at} from '../../test/support/chicago';
 import {homeGame, hostedGame} from '../../test/support/scenes';
+import {button, heading} from '../support/controls';
 import {expect, test} from '../support/test';
-import {button, heading, startField, titleField} from './steps';
+import {startField, titleField} from './steps';
 
 const shownDay = page => page.locator('[aria-current=date]');
 
