@@ -1,4 +1,4 @@
-import type {MapService, MapView} from '../map';
+import type {MapService} from '../map';
 import type {MapStyles} from './map/mapStyles';
 
 export type LoadMapStyles = () => Promise<MapStyles | null>;
@@ -9,16 +9,14 @@ function canDraw(): boolean {
 }
 
 export function createBrowserMap(loadStyles: LoadMapStyles): MapService {
-  let loaded: MapView | null = null;
-
-  async function loadView(): Promise<MapView | null> {
-    const styles = await loadStyles();
-    if (!styles || !canDraw()) {
-      return null;
-    }
-    const {createMapLibreView} = await import('./map/MapLibreView');
-    return createMapLibreView(styles);
-  }
-
-  return {load: async () => (loaded ??= await loadView())};
+  return {
+    async load() {
+      const styles = await loadStyles();
+      if (!styles || !canDraw()) {
+        return null;
+      }
+      const {createMapLibreView} = await import('./map/MapLibreView');
+      return createMapLibreView(styles);
+    },
+  };
 }

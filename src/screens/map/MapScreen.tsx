@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useMapView} from '../../device/useMapView';
 import {useAppConfig} from '../../hooks/useAppConfig';
+import {useMapView} from '../../hooks/useMapView';
 import {useServices} from '../../hooks/useServices';
 import {Pending} from '../shared/Pending';
 import {TabScreen} from '../shared/TabScreen';

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {ButtonProps} from '../../components/buttons/Button';
-import {Notice} from '../../components/feedback/Notice';
+import {ProblemNotice} from './ProblemNotice';
 import type {Submit} from './useSubmit';
 import {WriteButton} from './WriteButton';
 
@@ -9,23 +8,15 @@ export function SubmitButton({
   submit,
   ...button
 }: ButtonProps & {submit: Submit}): ReactElement {
-  const {t} = useTranslation();
-  const retry = {label: t('common.retry'), onPress: submit.send};
+  const {failure, isPending, send} = submit;
 
   return (
     <>
-      {submit.failure ? (
-        <Notice
-          tone="error"
-          message={submit.failure}
-          action={submit.canRetry ? retry : undefined}
-        />
-      ) : null}
-      <WriteButton
-        loading={submit.isPending}
-        onPress={submit.send}
-        {...button}
+      <ProblemNotice
+        problem={failure}
+        onRetry={failure?.code === 'timed_out' ? send : undefined}
       />
+      <WriteButton loading={isPending} onPress={send} {...button} />
     </>
   );
 }

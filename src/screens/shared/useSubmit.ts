@@ -8,8 +8,7 @@ export interface Submit {
   send(): void;
   isPending: boolean;
   /** A refusal that belongs to no field. */
-  failure: string | undefined;
-  canRetry: boolean;
+  failure: ApiError | null;
 }
 
 /** Puts a refusal beside the fields it names, or else on the form as `root`. */
@@ -26,7 +25,7 @@ function showOnForm<Values extends FieldValues, Parsed>(
     form.setError(field as Path<Values>, {message}, {shouldFocus: true});
   }
   if (named.length === 0) {
-    form.setError('root', {message: problemText(error)});
+    form.setError('root', {type: error.code});
   }
 }
 
@@ -57,7 +56,6 @@ export function useSubmit<
       }
     },
     isPending: write.isPending,
-    failure: form.formState.errors.root?.message,
-    canRetry: write.error?.code === 'timed_out',
+    failure: form.formState.errors.root ? write.error : null,
   };
 }

@@ -1,5 +1,6 @@
+import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
 import {act, renderHook} from '@testing-library/react-native';
-import {useMapView} from '../../src/device/useMapView';
+import {useMapView} from '../../../src/hooks/useMapView';
 
 test('there is no map while it cannot be fetched, and one once it can', async () => {
   jest.useFakeTimers();
@@ -10,10 +11,13 @@ test('there is no map while it cannot be fetched, and one once it can', async ()
       .mockRejectedValueOnce(new Error('offline'))
       .mockResolvedValue(MapView),
   };
-  const {result} = renderHook(() => useMapView(map));
+  const client = new QueryClient();
+  const {result} = renderHook(() => useMapView(map), {
+    wrapper: props => <QueryClientProvider client={client} {...props} />,
+  });
   expect(result.current).toEqual({MapView: null, isLoading: true});
 
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await act(() => jest.advanceTimersByTimeAsync(100));
   expect(result.current).toEqual({MapView: null, isLoading: false});
 
   await act(() => jest.advanceTimersByTimeAsync(5_000));
