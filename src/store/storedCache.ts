@@ -20,7 +20,7 @@ const restoredState = {
   error: null,
   fetchFailureReason: null,
   isInvalidated: true,
-};
+} as const;
 
 function serializeNewest(client: PersistedClient): string {
   const queries = [...client.clientState.queries]

@@ -1,5 +1,5 @@
 import type {UseMutationResult} from '@tanstack/react-query';
-import {ApiError} from '@turnout/contract';
+import type {ApiError} from '@turnout/contract';
 import {useState, type ComponentProps, type ReactElement} from 'react';
 import type {ButtonProps} from '../../components/buttons/Button';
 import {ConfirmWriteSheet} from './ConfirmWriteSheet';
