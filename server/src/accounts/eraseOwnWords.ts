@@ -7,7 +7,9 @@ const noticedTitle = sql<string>`notice #>> '{event,title}'`;
 /** Other titles stay, as the record of those who came. */
 async function eraseNameFromTitles({db, userId}: UserContext): Promise<void> {
   const hosted = db.selectFrom('events').where('hostUserId', '=', userId);
-  const hostedIds = hosted.select(sql<string>`id::text`.as('id'));
+  // Club news, which comes by the thousand, is left out of the index.
+  const isAboutHosted = sql<boolean>`type <> 'club_event' and target_id in (
+    select id::text from events where host_user_id = ${userId})`;
   const {displayName} = await db
     .selectFrom('users')
     .select('displayName')
@@ -17,7 +19,7 @@ async function eraseNameFromTitles({db, userId}: UserContext): Promise<void> {
   const titles = await db
     .selectFrom('notifications')
     .select(noticedTitle.as('title'))
-    .where('targetId', 'in', hostedIds)
+    .where(isAboutHosted)
     .union(hosted.select('title'))
     .execute();
   const named = titles
@@ -38,7 +40,7 @@ async function eraseNameFromTitles({db, userId}: UserContext): Promise<void> {
     .set({
       notice: sql`jsonb_set(notice, '{event,title}', ${JSON.stringify(namelessTitle)})`,
     })
-    .where('targetId', 'in', hostedIds)
+    .where(isAboutHosted)
     .where(noticedTitle, 'in', named)
     .execute();
 }

@@ -68,5 +68,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       unique (batch_id, user_id)
     );
     create index on notifications (actor_id) where actor_id is not null;
+    create index on notifications (target_id) where type <> 'club_event';
   `.execute(db);
 }
