@@ -2,6 +2,7 @@ import type {LocalDay, VenueDetail} from '@turnout/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScreenFrame} from '../../components/layout/ScreenFrame';
+import {unlessGone} from '../../hooks/api/useRead';
 import {useToday} from '../../hooks/useNow';
 import {useVenue} from '../../hooks/venue';
 import type {ScreenProps} from '../../navigation/routes';
@@ -13,12 +14,13 @@ import {VenueHeader} from './VenueHeader';
 
 export function VenueScreen(props: ScreenProps<'Venue'>): ReactElement {
   const {t} = useTranslation();
-  const venue = useVenue(props.route.params.venueId);
+  const read = useVenue(props.route.params.venueId);
+  const venue = unlessGone(read);
 
-  return venue.data ? (
-    <VenuePage venue={venue.data} {...props} />
+  return venue ? (
+    <VenuePage venue={venue} {...props} />
   ) : (
-    <PendingScreen title={t('venue.title')} read={venue} />
+    <PendingScreen title={t('venue.title')} read={read} />
   );
 }
 
