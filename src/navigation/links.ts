@@ -3,7 +3,8 @@ import type {GuestRoutes, MemberRoutes} from './routes';
 
 // A link can arrive before its reader is signed in, so links from outside reach
 // the navigators through the pending link. These options keep the browser's
-// address and history in step.
+// address and history in step. Back can reach an address from before signing in
+// or out, which leads to the first screen.
 const addressOnly = {
   prefixes: [],
   getInitialURL: () => null,
@@ -22,6 +23,8 @@ const withParentScreen: typeof getStateFromPath = (path, config) => {
 
 export const guestLinks: LinkingOptions<GuestRoutes> = {
   ...addressOnly,
+  getStateFromPath: (path, config) =>
+    getStateFromPath(path, config) ?? getStateFromPath('/sign-in', config),
   config: {
     initialRouteName: 'SignIn',
     screens: {
@@ -34,7 +37,8 @@ export const guestLinks: LinkingOptions<GuestRoutes> = {
 
 export const memberLinks: LinkingOptions<MemberRoutes> = {
   ...addressOnly,
-  getStateFromPath: withParentScreen,
+  getStateFromPath: (path, config) =>
+    withParentScreen(path, config) ?? getStateFromPath('/', config),
   config: {
     initialRouteName: 'Tabs',
     screens: {

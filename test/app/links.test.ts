@@ -2,6 +2,7 @@ import {memberLinks} from '../../src/navigation/links';
 
 test.each([
   ['/', 'Tabs'],
+  ['/sign-up', 'Tabs'],
   ['/activities?show=past', 'Tabs'],
   ['/events/7', 'Tabs Event'],
   ['/events/7/', 'Tabs Event'],
