@@ -6,6 +6,7 @@ import {
 } from '@playwright/test';
 import {letTimePass} from './letTimePass';
 import {test as base} from './serverFixtures';
+import {storedSession} from './storedSession';
 
 export {expect};
 
@@ -25,10 +26,11 @@ interface BrowserFixtures {
   moveClock(instant: string): Promise<void>;
 }
 
-function storedSession(origin: string, token: string | null) {
-  const value = JSON.stringify({state: {token}, version: 0});
-  const localStorage = [{name: 'turnout.session', value}];
-  return {cookies: [], origins: [{origin, localStorage}]};
+function signedIn(origin: string, token: string | null) {
+  return {
+    cookies: [],
+    origins: [{origin, localStorage: [storedSession(token)]}],
+  };
 }
 
 export const test = base.extend<BrowserFixtures>({
@@ -61,9 +63,7 @@ export const test = base.extend<BrowserFixtures>({
   async openAs({browser, baseURL, consoleErrors}, use) {
     const contexts: BrowserContext[] = [];
     await use(async (person, path = '/', device = {}) => {
-      const storageState = person
-        ? storedSession(baseURL, person.token)
-        : undefined;
+      const storageState = person ? signedIn(baseURL, person.token) : undefined;
       const context = await browser.newContext({storageState, ...device});
       contexts.push(context);
       consoleErrors.watch(context);
