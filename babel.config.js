@@ -1,16 +1,19 @@
-module.exports = api => {
-  // webpack needs ES modules left as they are to drop unused code.
-  const isWebpack = api.caller(caller => caller?.name === 'babel-loader');
-
-  return {
-    presets: [
-      [
-        'module:@react-native/babel-preset',
-        {disableImportExportTransform: isWebpack},
-      ],
-      'nativewind/babel',
-    ],
-    // zod uses `export * as`, which the React Native preset does not cover.
-    plugins: isWebpack ? [] : ['@babel/plugin-transform-export-namespace-from'],
-  };
+const forPhones = {
+  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  // zod uses `export * as`, which the React Native preset does not cover.
+  plugins: ['@babel/plugin-transform-export-namespace-from'],
 };
+
+// Browsers run today's syntax as it is, and worklets as plain functions.
+const forBrowsers = {
+  presets: [
+    ['@babel/preset-react', {runtime: 'automatic', importSource: 'nativewind'}],
+    '@babel/preset-typescript',
+  ],
+  plugins: [['react-native-worklets/plugin', {omitNativeOnlyData: true}]],
+};
+
+module.exports = api =>
+  api.caller(caller => caller?.name === 'babel-loader')
+    ? forBrowsers
+    : forPhones;

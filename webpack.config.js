@@ -14,6 +14,7 @@ const fromRoot = (...parts) => path.join(__dirname, ...parts);
 // These publish JSX or worklets that still need Babel.
 const uncompiledLibraries = [
   '@gorhom/bottom-sheet',
+  'react-native-css-interop',
   'react-native-gesture-handler',
   'react-native-qrcode-svg',
   'react-native-reanimated',
@@ -27,16 +28,6 @@ function rulesFor(mode) {
     // Some libraries are CommonJS, so Babel must tell each file's kind.
     options: {cwd: __dirname, envName: mode, sourceType: 'unambiguous'},
   };
-  // The React Native preset would rewrite this library's `const x = require()`
-  // lines, and webpack would then keep all of react-native-web for it.
-  const jsxOnly = {
-    loader: 'babel-loader',
-    options: {
-      ...babel.options,
-      configFile: false,
-      presets: ['nativewind/babel'],
-    },
-  };
   const svgr = {
     loader: '@svgr/webpack',
     options: {native: true, babel: false, svgo: false},
@@ -46,11 +37,6 @@ function rulesFor(mode) {
     {test: /\.m?js$/, resolve: {fullySpecified: false}},
     {test: /\.(js|tsx?)$/, exclude: /node_modules/, use: babel},
     {test: /\.(js|tsx?)$/, include: uncompiledLibraries, use: babel},
-    {
-      test: /\.js$/,
-      include: fromRoot('node_modules/react-native-css-interop'),
-      use: jsxOnly,
-    },
     // Lets each icon land in the chunk that draws it.
     {include: fromRoot('src/components/icons'), sideEffects: false},
     {test: /\.png$/, type: 'asset/resource'},
@@ -105,8 +91,10 @@ module.exports = (_env, {mode = 'production'} = {}) => {
       isRelease && new CompressionPlugin({algorithm: 'gzip'}),
       isRelease && new CompressionPlugin({algorithm: 'brotliCompress'}),
     ],
-    // webpack's own minifier fails on MapLibre.
-    optimization: {minimizer: [new TerserPlugin()]},
+    // webpack's own minifier fails on MapLibre, and Terser is slow.
+    optimization: {
+      minimizer: [new TerserPlugin({minify: TerserPlugin.swcMinify})],
+    },
     performance: false,
     stats: 'errors-warnings',
   };
