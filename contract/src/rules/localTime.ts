@@ -8,10 +8,22 @@ export type LocalDay = string;
 /** A reading of a venue's wall clock: `2027-03-09T18:00`. */
 export type LocalTime = string;
 
+// Finding an offset is slow, and each row of a list asks for the same ones again.
+const knownOffsets = new Map<string, number>();
+const offsetsKept = 2000;
+
 // Only the offset is taken from date-fns-tz. Its wall-clock conversions pass
 // through the device's own zone and slip an hour when that zone's clocks change.
 function offsetMs(instant: Instant | number, timeZone: string): number {
-  return getTimezoneOffset(formatInTimeZone(instant, timeZone, 'xxx'));
+  const key = `${timeZone} ${new Date(instant).getTime()}`;
+  const offset =
+    knownOffsets.get(key) ??
+    getTimezoneOffset(formatInTimeZone(instant, timeZone, 'xxx'));
+  if (knownOffsets.size >= offsetsKept) {
+    knownOffsets.clear();
+  }
+  knownOffsets.set(key, offset);
+  return offset;
 }
 
 export function toLocalTime(instant: Instant, timeZone: string): LocalTime {
