@@ -21,8 +21,10 @@ createRoot(document.getElementById('root')).render(
   <App services={{api, clock, device}} />,
 );
 
-// Once the first screen has loaded, the rest is stored for opening offline.
+// Once the first screen is painted, the rest is stored for opening offline.
 // Where a browser refuses, as on plain HTTP, the app runs without.
-addEventListener('load', () =>
-  navigator.serviceWorker?.register('/service-worker.js').catch(() => null),
-);
+new PerformanceObserver(paints => {
+  if (paints.getEntriesByName('first-contentful-paint').length > 0) {
+    navigator.serviceWorker?.register('/service-worker.js').catch(() => null);
+  }
+}).observe({type: 'paint', buffered: true});

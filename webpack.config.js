@@ -39,7 +39,7 @@ function rulesFor(mode) {
     {test: /\.(js|tsx?)$/, include: uncompiledLibraries, use: babel},
     // Lets each icon land in the chunk that draws it.
     {include: fromRoot('src/components/icons'), sideEffects: false},
-    {test: /\.png$/, type: 'asset/resource'},
+    {test: /\.(png|woff2)$/, type: 'asset/resource'},
     {test: /\.svg$/, issuer: /\.tsx?$/, use: [babel, svgr]},
     {test: /\.css$/, use: [CssExtractPlugin.loader, 'css-loader']},
     {test: /\.css$/, exclude: /node_modules/, use: 'postcss-loader'},

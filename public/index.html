@@ -11,6 +11,21 @@
       content="Find sport nearby, check in, and earn a point a minute." />
     <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/icons/192.png" />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="<%= require('../src/assets/fonts/Poppins-Regular.woff2') %>" />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="<%= require('../src/assets/fonts/Poppins-SemiBold.woff2') %>" />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="<%= require('../src/assets/fonts/Poppins-Bold.woff2') %>" />
     <title>Turnout</title>
   </head>
   <body>

@@ -9,10 +9,7 @@ import type {ComponentType} from 'react';
 export function useMemberApp(): UseQueryResult<{MemberApp: ComponentType}> {
   return useQuery({
     queryKey: ['memberApp'],
-    queryFn: () =>
-      import(/* webpackPrefetch: true */ './MemberApp').catch(() =>
-        refuse('unreachable'),
-      ),
+    queryFn: () => import('./MemberApp').catch(() => refuse('unreachable')),
     staleTime: 'static',
     structuralSharing: false,
     meta: {fleeting: true},
