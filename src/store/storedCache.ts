@@ -13,6 +13,7 @@ const STORAGE_KEY = 'turnout.cache';
 /** Raise this when an answer changes shape, so that old ones are dropped. */
 const CACHE_FORMAT = 1;
 const STORED_QUERIES = 120;
+const SAVE_DELAY_MS = 100;
 
 /** After a restart an answer shows at once, free of old errors, and is read again. */
 const restoredState = {
@@ -22,7 +23,9 @@ const restoredState = {
   isInvalidated: true,
 } as const;
 
-function serializeNewest(client: PersistedClient): string {
+async function serializeNewest(client: PersistedClient): Promise<string> {
+  // The screen that changed the cache is painted first.
+  await new Promise<void>(resolve => setTimeout(resolve, SAVE_DELAY_MS));
   const queries = [...client.clientState.queries]
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     // The app cannot open without the profile, however long ago that was read.

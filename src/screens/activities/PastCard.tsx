@@ -1,5 +1,5 @@
 import type {Activity} from '@turnout/contract';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Tag} from '../../components/content/Tag';
@@ -10,7 +10,11 @@ import {MarkTag} from '../event/parts/MarkTag';
 import {PlayAgainButton} from '../hosting/PlayAgainButton';
 import {ActivityCard} from './ActivityCard';
 
-export function PastCard({activity}: {activity: Activity}): ReactElement {
+export const PastCard = memo(function PastCard({
+  activity,
+}: {
+  activity: Activity;
+}): ReactElement {
   const {t} = useTranslation();
   const {event, points, allowsUserEvents} = activity;
   const mark = markOf(activity, useNow());
@@ -41,4 +45,4 @@ export function PastCard({activity}: {activity: Activity}): ReactElement {
       </View>
     </ActivityCard>
   );
-}
+});

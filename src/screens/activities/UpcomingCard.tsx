@@ -1,5 +1,5 @@
 import type {Activity} from '@turnout/contract';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Tag} from '../../components/content/Tag';
@@ -16,7 +16,11 @@ import {nextStep} from '../event/standing';
 import {WriteFailure} from '../shared/WriteFailure';
 import {ActivityCard} from './ActivityCard';
 
-export function UpcomingCard({activity}: {activity: Activity}): ReactElement {
+export const UpcomingCard = memo(function UpcomingCard({
+  activity,
+}: {
+  activity: Activity;
+}): ReactElement {
   const {t} = useTranslation();
   const now = useNow();
   const {event, registration} = activity;
@@ -54,4 +58,4 @@ export function UpcomingCard({activity}: {activity: Activity}): ReactElement {
       )}
     </ActivityCard>
   );
-}
+});

@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, Platform, View} from 'react-native';
 import {SearchField} from '../../components/forms/SearchField';
-import {pageScrolling} from '../../components/layout/pageScrolling';
+import {listWindow, pageScrolling} from '../../components/layout/pageScrolling';
 import {useTabBarRoom} from '../../components/layout/useTabBarRoom';
 import {Text} from '../../components/Text';
 import {useClubsNear} from '../../hooks/clubs';
@@ -43,6 +43,7 @@ export function ClubsScreen(): ReactElement {
     <TabScreen title={t('shared.tabs.clubs')}>
       <FlatList
         {...pageScrolling}
+        {...listWindow}
         {...usePullToRefresh()}
         automaticallyAdjustKeyboardInsets
         // Android has no such insets, so its keyboard would hide the last rows.

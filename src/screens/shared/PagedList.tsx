@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {FlatList, type FlatListProps} from 'react-native';
 import {SkeletonList} from '../../components/feedback/SkeletonList';
-import {pageScrolling} from '../../components/layout/pageScrolling';
+import {listWindow, pageScrolling} from '../../components/layout/pageScrolling';
 import type {Pages} from '../../hooks/api/usePages';
 import {Pending} from './Pending';
 import {usePullToRefresh} from './usePullToRefresh';
@@ -33,6 +33,7 @@ export function PagedList<Item>({
   return (
     <FlatList
       {...pageScrolling}
+      {...listWindow}
       {...usePullToRefresh()}
       data={rows}
       contentContainerClassName="grow gap-3 px-gutter pb-6 pt-4"

@@ -12,10 +12,11 @@ export function TabScreen({
   const navigation = useNavigation();
   const {level, avatarId} = useMe();
   // A browser only stacks the tabs, so a keyboard could reach those behind.
-  const visibility = useIsFocused() ? '' : 'web:invisible';
+  // Hidden this way, a tab keeps its styles and layout for when it returns.
+  const visibility = useIsFocused() ? '' : 'web:[content-visibility:hidden]';
 
   return (
-    <View className={`flex-1 bg-page ${visibility}`}>
+    <View className={`flex-1 bg-page web:pointer-events-auto ${visibility}`}>
       <TabHeader
         title={title}
         level={level}

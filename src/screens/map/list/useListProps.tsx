@@ -1,6 +1,7 @@
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {FlatListProps} from 'react-native';
+import {listWindow} from '../../../components/layout/pageScrolling';
 import {useTabBarRoom} from '../../../components/layout/useTabBarRoom';
 import type {Whereabouts} from '../../../hooks/position';
 import {useNow} from '../../../hooks/useNow';
@@ -15,7 +16,7 @@ export type ListProps = Pick<
   FlatListProps<Row>,
   | 'data'
   | 'renderItem'
-  | 'windowSize'
+  | keyof typeof listWindow
   | 'ListHeaderComponent'
   | 'ListEmptyComponent'
   | 'contentContainerStyle'
@@ -37,6 +38,7 @@ export function useListProps(
   const count = venues.reduce((sum, venue) => sum + venue.events.length, 0);
 
   return {
+    ...listWindow,
     data: rows,
     renderItem: ({item, index}) => (
       <NearbyRow
@@ -45,8 +47,6 @@ export function useListProps(
         note={index === 0 ? t('map.list.inView', {count}) : undefined}
       />
     ),
-    // A pan can replace every row that is mounted, so few are.
-    windowSize: 5,
     ListHeaderComponent:
       nearby.read.isError && rows.length > 0 ? <OutOfDate {...nearby} /> : null,
     ListEmptyComponent: <NothingListed nearby={nearby} zooming={zooming} />,
