@@ -1,5 +1,5 @@
-import {useIsFocused} from '@react-navigation/native';
 import type {QueryStatus} from '@tanstack/react-query';
+import {useIsInFront} from '../useIsInFront';
 
 export interface LiveUpdates {
   refetchInterval(query: {state: {status: QueryStatus}}): number | false;
@@ -10,9 +10,9 @@ export interface LiveUpdates {
  * other people change without a notification, such as who is going.
  */
 export function useLiveUpdates(everyMs = 10_000): LiveUpdates {
-  const isFocused = useIsFocused();
+  const isInFront = useIsInFront();
   return {
     refetchInterval: ({state}) =>
-      isFocused && state.status === 'success' && everyMs,
+      isInFront && state.status === 'success' && everyMs,
   };
 }

@@ -1,10 +1,10 @@
-import {useIsFocused} from '@react-navigation/native';
 import {totalPoints} from '@turnout/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../../components/feedback/showToast';
 import {useActivities} from '../../hooks/activities';
 import {useAwaitPayout} from '../../hooks/event/useAwaitPayout';
+import {useIsInFront} from '../../hooks/useIsInFront';
 import {useMe} from '../../hooks/useMe';
 import type {TabScreenProps} from '../../navigation/routes';
 import {Cheer} from '../event/parts/Cheer';
@@ -19,7 +19,7 @@ export function ActivitiesScreen({
   navigation,
 }: TabScreenProps<'Activities'>): ReactElement {
   const {t} = useTranslation();
-  const isFocused = useIsFocused();
+  const isInFront = useIsInFront();
   const points = totalPoints(useMe());
   const upcoming = useActivities('upcoming');
   const past = useActivities('past');
@@ -50,7 +50,7 @@ export function ActivitiesScreen({
           header={header}
         />
       )}
-      {isFocused && live && (
+      {isInFront && live && (
         <>
           <Cheer score={live.length} />
           <Cheer
