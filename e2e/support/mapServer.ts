@@ -13,9 +13,8 @@ export async function startMapServer() {
 
   server.on('request', (request, response) => {
     response.setHeader('Access-Control-Allow-Origin', '*');
-    serveDemoMap(request, response, () =>
-      response.end(JSON.stringify(styles[request.url.slice(1)])),
-    );
+    const style = request.url === '/dark' ? styles.dark : styles.light;
+    serveDemoMap(request, response, () => response.end(JSON.stringify(style)));
   });
   return {
     settings: {
