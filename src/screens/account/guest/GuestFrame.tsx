@@ -5,11 +5,9 @@ import {ScreenFrame} from '../../../components/layout/ScreenFrame';
 import {StatusBarOnArtwork} from '../../../components/layout/StatusBarOnArtwork';
 import {useFormScrolling} from '../../../components/layout/useFormScrolling';
 import {Text} from '../../../components/Text';
-import {useIsInvited} from '../../../store/pendingLink';
 
 /** What the form and its footer need; the picture gets the rest. */
 const FORM_HEIGHT = 534;
-const INVITATION_HEIGHT = 120;
 const HERO_HEIGHT = {min: 120, max: 310};
 
 interface GuestFrameProps extends PropsWithChildren {
@@ -24,8 +22,7 @@ export function GuestFrame({
   footer,
   children,
 }: GuestFrameProps): ReactElement {
-  const needed = FORM_HEIGHT + (useIsInvited() ? INVITATION_HEIGHT : 0);
-  const spare = useWindowDimensions().height - needed;
+  const spare = useWindowDimensions().height - FORM_HEIGHT;
   const heroHeight = Math.min(
     Math.max(spare, HERO_HEIGHT.min),
     HERO_HEIGHT.max,
