@@ -46,7 +46,8 @@ export function Text({
   return (
     <NativeText
       aria-level={props.role === 'heading' ? 1 : undefined}
-      className={`${variants[variant]} ${tones[tone]} ${className}`}
+      // A browser would otherwise let one long word widen its row.
+      className={`web:[overflow-wrap:anywhere] ${variants[variant]} ${tones[tone]} ${className}`}
       {...props}
     />
   );

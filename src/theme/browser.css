@@ -8,14 +8,25 @@
 
 @font-face {
   font-family: Poppins-SemiBold;
+  font-weight: 600;
   src: url('../assets/fonts/Poppins-SemiBold.woff2') format('woff2');
   font-display: swap;
 }
 
 @font-face {
   font-family: Poppins-Bold;
+  font-weight: 700;
   src: url('../assets/fonts/Poppins-Bold.woff2') format('woff2');
   font-display: swap;
+}
+
+/* Scripts that Poppins lacks come from a system font, in the same weight. */
+.font-semibold {
+  font-weight: 600;
+}
+
+.font-bold {
+  font-weight: 700;
 }
 
 html,

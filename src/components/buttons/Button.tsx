@@ -35,6 +35,8 @@ export interface ButtonProps extends Omit<TappableProps, 'children'> {
   /** Anything else that goes before the label. */
   leading?: ReactNode;
   loading?: boolean;
+  /** For a label that is somebody's name, and so of any length. */
+  truncates?: boolean;
 }
 
 export function Button({
@@ -44,6 +46,7 @@ export function Button({
   icon,
   leading,
   loading = false,
+  truncates = false,
   onPress,
   className = '',
   ...props
@@ -71,6 +74,7 @@ export function Button({
         <Text
           variant={scale.text}
           tone={look.content}
+          numberOfLines={truncates ? 1 : undefined}
           className="shrink text-center">
           {label}
         </Text>

@@ -12,6 +12,8 @@ interface InfoRowProps extends Pick<
 > {
   title: string;
   subtitle?: string;
+  /** Cuts it short, where a tap shows it whole. */
+  subtitleLines?: number;
   /** Drawn in a round tile. */
   icon?: Glyph;
   /** An avatar, a crest or a tile, in place of `icon`. */
@@ -25,6 +27,7 @@ interface InfoRowProps extends Pick<
 export function InfoRow({
   title,
   subtitle,
+  subtitleLines,
   icon,
   leading,
   trailing,
@@ -52,7 +55,7 @@ export function InfoRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" tone="quiet">
+          <Text variant="caption" tone="quiet" numberOfLines={subtitleLines}>
             {subtitle}
           </Text>
         ) : null}

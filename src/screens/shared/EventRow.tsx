@@ -21,6 +21,7 @@ export function EventRow({
   return (
     <InfoRow
       title={event.title}
+      subtitleLines={3}
       leading={<IconTile icon={icon} fill={muted ? 'hairline' : fill} />}
       {...row}
     />

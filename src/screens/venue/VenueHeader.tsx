@@ -30,6 +30,7 @@ export function VenueHeader({venue}: {venue: VenueDetail}): ReactElement {
         <HeaderBar onBack={goBack} backVariant="card">
           {clubId && clubName ? (
             <Button
+              truncates
               size="small"
               variant="card"
               label={clubName}

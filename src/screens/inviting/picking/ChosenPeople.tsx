@@ -24,7 +24,9 @@ export function ChosenPeople({draft}: {draft: Draft}): ReactElement {
           onPress={() => draft.toggle([person])}>
           <View className="flex-row items-center gap-1.5 rounded-full bg-violet-soft p-1 pr-2">
             <Avatar avatarId={person.avatarId} size={28} />
-            <Text variant="smallLabel">{firstName(person.displayName)}</Text>
+            <Text variant="smallLabel" numberOfLines={1} className="max-w-32">
+              {firstName(person.displayName)}
+            </Text>
             <Icon icon={CloseIcon} size={16} />
           </View>
         </Tappable>
