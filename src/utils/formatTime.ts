@@ -36,9 +36,10 @@ export function formatDate(instant: Instant): string {
   return formatInstant(instant, deviceTimeZone(), {dateStyle: 'medium'});
 }
 
-/** 18:00 */
+/** 18:00, or 6:00 PM, which stays on one line. */
 export function formatTime(instant: Instant, timeZone: string): string {
-  return formatInstant(instant, timeZone, {timeStyle: 'short'});
+  const time = formatInstant(instant, timeZone, {timeStyle: 'short'});
+  return time.replace(/\s/g, '\u00a0');
 }
 
 /** 18, or 6 PM */
@@ -46,12 +47,12 @@ export function formatHour(instant: Instant, timeZone: string): string {
   return formatInstant(instant, timeZone, {hour: 'numeric'});
 }
 
-/** 18:00–19:30 */
+/** 18:00–19:30, 6:00–7:30 PM, or 11:00 AM–1:00 PM */
 export function formatHours(slot: Slot, timeZone: string): string {
-  return i18n.t('format.range', {
-    from: formatTime(slot.start, timeZone),
-    to: formatTime(endOf(slot), timeZone),
-  });
+  const from = formatTime(slot.start, timeZone);
+  const to = formatTime(endOf(slot), timeZone);
+  const [period = ''] = /\s\D+$/.exec(to) ?? [];
+  return i18n.t('format.range', {from: from.replace(period, ''), to});
 }
 
 /** Tue 8 Jun, unless other parts are asked for. */

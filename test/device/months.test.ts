@@ -14,18 +14,14 @@ test.each([
   expect(addMonths(day, months)).toBe(moved);
 });
 
-test("the grid starts on the locale's weekday and holds the whole month", () => {
+test('the grid starts on a Monday and holds the whole month', () => {
   fc.assert(
-    fc.property(
-      fc.nat(3650),
-      fc.integer({min: 1, max: 7}),
-      (offset, weekday) => {
-        const day = addLocalDays('2027-01-01', offset);
-        const days = daysAround(day, weekday);
-        expect(new Date(days[0]).getUTCDay()).toBe(weekday % 7);
-        expect(days.slice(0, 7)).toContain(`${monthOf(day)}-01`);
-        expect(days).toContain(day);
-      },
-    ),
+    fc.property(fc.nat(3650), offset => {
+      const day = addLocalDays('2027-01-01', offset);
+      const days = daysAround(day);
+      expect(new Date(days[0]).getUTCDay()).toBe(1);
+      expect(days.slice(0, 7)).toContain(`${monthOf(day)}-01`);
+      expect(days).toContain(day);
+    }),
   );
 });

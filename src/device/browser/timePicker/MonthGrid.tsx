@@ -8,7 +8,7 @@ import {
 } from 'react';
 import {formatDay} from '../../../utils/formatTime';
 import {MonthHeader} from './MonthHeader';
-import {addMonths, daysAround, firstWeekdayOf, monthOf} from './months';
+import {addMonths, daysAround, monthOf} from './months';
 
 const KEY_MOVES: Record<string, (day: LocalDay) => LocalDay> = {
   ArrowLeft: day => addLocalDays(day, -1),
@@ -60,10 +60,7 @@ export function MonthGrid({
 
   const month = monthOf(cursor);
   const title = formatDay(cursor, {month: 'long', year: 'numeric'});
-  const days = daysAround(
-    cursor,
-    firstWeekdayOf(new Intl.DateTimeFormat().resolvedOptions().locale),
-  );
+  const days = daysAround(cursor);
 
   return (
     <div>

@@ -1,18 +1,6 @@
-import {addLocalDays, dayOf, daysFrom, type LocalDay} from '@turnout/contract';
+import {dayOf, daysFrom, mondayOf, type LocalDay} from '@turnout/contract';
 
 const WEEKS_SHOWN = 6;
-const MONDAY = 1;
-
-interface LocaleWithWeeks extends Intl.Locale {
-  /** Firefox lacks it. */
-  getWeekInfo?(): {firstDay: number};
-}
-
-/** From 1 for Monday to 7 for Sunday. */
-export function firstWeekdayOf(language: string): number {
-  const locale: LocaleWithWeeks = new Intl.Locale(language);
-  return locale.getWeekInfo?.().firstDay ?? MONDAY;
-}
 
 export function monthOf(day: LocalDay): string {
   return day.slice(0, 'yyyy-MM'.length);
@@ -29,8 +17,6 @@ export function addMonths(day: LocalDay, months: number): LocalDay {
 }
 
 /** Always six weeks, so that the picker keeps its height from month to month. */
-export function daysAround(day: LocalDay, firstWeekday: number): LocalDay[] {
-  const first = `${monthOf(day)}-01`;
-  const lead = (new Date(first).getUTCDay() - firstWeekday + 7) % 7;
-  return daysFrom(addLocalDays(first, -lead), WEEKS_SHOWN * 7);
+export function daysAround(day: LocalDay): LocalDay[] {
+  return daysFrom(mondayOf(`${monthOf(day)}-01`), WEEKS_SHOWN * 7);
 }
