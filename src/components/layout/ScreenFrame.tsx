@@ -5,6 +5,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import {fills} from '../../theme/fills';
+import {Fade} from '../artwork/Fade';
 
 interface ScreenFrameProps {
   /** Holds the main button, clear of the keyboard and the home bar. */
@@ -32,7 +33,10 @@ export function ScreenFrame({
         className="flex-1">
         <View className="flex-1">{children}</View>
         {footer ? (
-          <View className="gap-2 px-gutter pb-4 pt-2">{footer}</View>
+          <View className="gap-2 px-gutter pb-4 pt-1">
+            <Fade to={surface} />
+            {footer}
+          </View>
         ) : null}
       </KeyboardAvoidingView>
     </View>

@@ -34,8 +34,7 @@ export function VenueCalendar({
   };
 
   return (
-    <View
-      className={`flex-1 gap-2 pt-3 ${venue.allowsUserEvents ? 'mb-1' : 'mb-4'}`}>
+    <View className="mb-4 flex-1 gap-2 pt-3">
       <CalendarBar
         day={day}
         timeZone={venue.timeZone}
