@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {MeContext, useMeQuery} from '../hooks/useMe';
 import {LaunchScreen} from '../screens/launch/LaunchScreen';
-import {ReadFailure} from '../screens/shared/ReadFailure';
 import {useMemberApp} from './useMemberApp';
 
 /** Waits for the user and for the signed-in screens, side by side. */
@@ -16,10 +15,5 @@ export function MemberGate(): ReactElement {
       </MeContext>
     );
   }
-  const awaited = me.data ? code : me;
-  return awaited.error ? (
-    <ReadFailure error={awaited.error} onRetry={awaited.refetch} />
-  ) : (
-    <LaunchScreen />
-  );
+  return <LaunchScreen read={me.data ? code : me} />;
 }

@@ -29,6 +29,7 @@ export function ToastHost(): ReactElement {
 
   return (
     <Toast
+      type="card"
       config={config}
       topOffset={top + 8}
       animationConfig={isMotionReduced ? instant : slide}

@@ -1,4 +1,5 @@
 import {lazy, type ReactNode, Suspense} from 'react';
+import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import type {TimePickerProps} from '../timePicker';
 
@@ -7,9 +8,17 @@ const DayAndTime = lazy(async () => ({
 }));
 
 export function BrowserTimePicker(props: TimePickerProps): ReactNode {
+  const {t} = useTranslation();
+
   return (
     // As tall as the picker, so that the sheet around it does not jump.
-    <Suspense fallback={<ActivityIndicator className="h-[422px]" />}>
+    <Suspense
+      fallback={
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          className="h-[422px]"
+        />
+      }>
       <DayAndTime {...props} />
     </Suspense>
   );
