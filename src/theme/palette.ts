@@ -26,6 +26,8 @@ const light = {
   ink: '#16181B',
   onInk: '#FFFFFF',
   quiet: '#55575C',
+  /** The palest text that reaches 4.5:1 on a card, for empty fields. */
+  prompt: '#73757A',
   /** Idle icons and marks: 3:1, so not for text. */
   faint: '#84868B',
   link: '#5454A9',
@@ -57,6 +59,7 @@ const dark: Colors = {
   ink: '#FFFFFF',
   onInk: '#16181B',
   quiet: '#AAABAD',
+  prompt: '#94969B',
   faint: '#8A8C91',
   link: '#A3A3F4',
   danger: '#FE8A89',

@@ -8,6 +8,8 @@ const origins = {
   topLeft: {cx: 0, cy: 0, r: 85},
   top: {cx: 50, cy: 0, r: 70},
   topRight: {cx: 100, cy: 0, r: 95},
+  /** For a wide, low card. */
+  right: {cx: 100, cy: 0, r: 80, gradientTransform: 'scale(1 2.2)'},
   center: {cx: 50, cy: 50, r: 50},
 };
 

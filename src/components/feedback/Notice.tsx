@@ -52,7 +52,7 @@ export function Notice({
   return (
     <View
       className={`flex-row flex-wrap items-center justify-end gap-x-3 rounded-field px-3.5 py-1 ${look.className} ${className}`}>
-      <View className="grow basis-40 flex-row items-center gap-2.5 py-2">
+      <View className="grow basis-48 flex-row items-center gap-2.5 py-2">
         <Icon icon={look.icon} color={look.color} />
         <Text role={look.role} tone={look.color} className="flex-1">
           {message}

@@ -27,7 +27,7 @@ export function Input({
       {leading}
       <TextInput
         aria-invalid={invalid}
-        placeholderTextColor={colors.quiet}
+        placeholderTextColor={colors.prompt}
         cursorColor={colors.link}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         onFocus={event => {

@@ -14,6 +14,6 @@ export function ClubScreen({route}: ScreenProps<'Club'>): ReactElement {
   return club ? (
     <ClubPage key={club.id} club={club} />
   ) : (
-    <PendingScreen title={t('clubs.title')} read={read} />
+    <PendingScreen opensWithArtwork title={t('clubs.title')} read={read} />
   );
 }

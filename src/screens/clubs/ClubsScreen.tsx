@@ -17,15 +17,15 @@ import {ClubCard} from './list/ClubCard';
 import {clubsToList, distanceText} from './list/listing';
 import {NoClubs} from './list/NoClubs';
 
-function LocationOffer(): ReactElement {
+function LocationOffer({source}: {source: 'home' | 'country'}): ReactElement {
   const {t} = useTranslation();
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-3">
       <Text variant="caption" tone="quiet" className="grow basis-24">
-        {t('clubs.unplaced')}
+        {t(`clubs.measuredFrom.${source}`)}
       </Text>
-      <LocateButton source="country" />
+      <LocateButton source={source} />
     </View>
   );
 }
@@ -62,7 +62,9 @@ export function ClubsScreen(): ReactElement {
               onChangeText={setTyped}
               maxLength={100}
             />
-            {here?.source === 'country' && <LocationOffer />}
+            {here && here.source !== 'device' && (
+              <LocationOffer source={here.source} />
+            )}
           </View>
         }
         ListEmptyComponent={

@@ -64,7 +64,11 @@ export function AttendeesScreen({
   );
 
   return (
-    <StackScreen title={title} onBack={navigation.goBack} scroll={false}>
+    <StackScreen
+      title={title}
+      glow="lime"
+      onBack={navigation.goBack}
+      scroll={false}>
       <PagedList
         pages={people}
         rows={people.data}

@@ -27,7 +27,9 @@ export function EventScreen({
   useAwaitPayout(event && !isGone ? [event] : []);
 
   if (!known || isGone) {
-    return <PendingScreen title={t('event.title')} read={read} />;
+    return (
+      <PendingScreen opensWithArtwork title={t('event.title')} read={read} />
+    );
   }
   return (
     // A link can hand this screen another event, which must start afresh.

@@ -48,10 +48,9 @@ export function ListAlone({origin, filters}: ListAloneProps): ReactElement {
     closer: stepBy(-1, t('map.radius.closer')),
   });
 
-  return (
-    <>
-      <FilterBar filters={filters} />
-      <Card padding="none" className="mx-gutter mb-2 px-4 py-1">
+  const header = (
+    <View className="gap-2.5">
+      <Card padding="none" className="px-4 py-1">
         <InfoRow
           title={t('map.radius.title')}
           subtitle={t(`map.radius.${origin.source}`)}
@@ -74,7 +73,19 @@ export function ListAlone({origin, filters}: ListAloneProps): ReactElement {
           </View>
         )}
       </Card>
-      <FlatList {...pageScrolling} {...usePullToRefresh()} {...list} />
+      {list.ListHeaderComponent}
+    </View>
+  );
+
+  return (
+    <>
+      <FilterBar filters={filters} />
+      <FlatList
+        {...pageScrolling}
+        {...usePullToRefresh()}
+        {...list}
+        ListHeaderComponent={header}
+      />
     </>
   );
 }

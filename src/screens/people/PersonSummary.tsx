@@ -57,7 +57,7 @@ function Trophies({
 }: Pick<PersonSummaryProps, 'card'>): ReactElement {
   if (data) {
     return (
-      <View className="flex-row flex-wrap justify-around gap-1 rounded-field bg-page py-3">
+      <View className="flex-row flex-wrap justify-around gap-y-1 rounded-field bg-page py-3 max-roomy:-mx-2">
         {trophyKinds.map(kind => (
           <BestTrophy key={kind} kind={kind} trophies={data.trophies} />
         ))}
@@ -84,7 +84,7 @@ function BestTrophy({
   return (
     <View accessible className="items-center">
       <TrophyCup kind={kind} tier={best ?? 'bronze'} locked={!best} size={52} />
-      <Text variant="tag" className="mt-1.5">
+      <Text variant="tag" className="mt-1.5 max-roomy:text-[10px]">
         {t(`shared.trophyKind.${kind}`)}
       </Text>
       <Text variant="caption" tone="quiet">

@@ -20,7 +20,7 @@ export function VenueScreen(props: ScreenProps<'Venue'>): ReactElement {
   return venue ? (
     <VenuePage venue={venue} {...props} />
   ) : (
-    <PendingScreen title={t('venue.title')} read={read} />
+    <PendingScreen opensWithArtwork title={t('venue.title')} read={read} />
   );
 }
 

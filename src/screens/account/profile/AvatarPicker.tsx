@@ -6,8 +6,8 @@ import {Tappable} from '../../../components/buttons/Tappable';
 import {Card} from '../../../components/content/Card';
 import {Avatar} from '../../../components/people/Avatar';
 
-/** Below this width, six to a row would be too small for a thumb. */
-const ROOM_FOR_SIX = 360;
+/** Below this width the faces shrink, so that six still fit in a row. */
+const ROOMY_WIDTH = 375;
 
 interface AvatarChoiceProps {
   avatarId: number;
@@ -21,8 +21,7 @@ const AvatarChoice = memo(function AvatarChoice({
   onChoose,
 }: AvatarChoiceProps): ReactElement {
   const {t} = useTranslation();
-  const column =
-    useWindowDimensions().width < ROOM_FOR_SIX ? 'w-1/4' : 'w-[16.66%]';
+  const size = useWindowDimensions().width < ROOMY_WIDTH ? 38 : 45;
 
   return (
     <Tappable
@@ -30,10 +29,10 @@ const AvatarChoice = memo(function AvatarChoice({
       aria-label={t('account.profile.avatar', {avatarId})}
       aria-checked={isChosen}
       onPress={() => onChoose(avatarId)}
-      className={`items-center rounded-full ${column}`}>
+      className="w-[16.66%] items-center rounded-full">
       <View
         className={`rounded-full border-[3px] p-0.5 ${isChosen ? 'border-ink' : 'border-transparent'}`}>
-        <Avatar avatarId={avatarId} size={45} />
+        <Avatar avatarId={avatarId} size={size} />
       </View>
     </Tappable>
   );
@@ -55,7 +54,7 @@ export function AvatarPicker({
       role="radiogroup"
       aria-label={t('account.profile.avatars')}
       padding="none"
-      className="flex-row flex-wrap p-2.5">
+      className="flex-row flex-wrap p-1.5 roomy:p-2.5">
       {Array.from({length: limits.avatars}, (_, avatarId) => (
         <AvatarChoice
           key={avatarId}

@@ -49,7 +49,7 @@ export function ClubPage({club}: {club: ClubDetail}): ReactElement {
           )
         }
       />
-      {club.description ? <Text>{club.description}</Text> : null}
+      {club.description ? <Text tone="quiet">{club.description}</Text> : null}
       <ClubEvents club={club} />
       {club.venues.length > 0 && <ClubVenues venues={club.venues} />}
     </DetailScreen>

@@ -7,7 +7,6 @@ import {
   type NearbyClub,
 } from '@turnout/contract';
 import {daysInWeek} from 'date-fns/constants';
-import {i18n} from '../../../../translations';
 import type {Whereabouts} from '../../../hooks/position';
 import {formatDistance} from '../../../utils/format';
 import {formatDay, formatDayNear, formatTime} from '../../../utils/formatTime';
@@ -30,13 +29,9 @@ export function distanceText(
   here: Whereabouts | null,
   place: Coordinates,
 ): string | null {
-  if (!here || here.source === 'country') {
-    return null;
-  }
-  const distance = formatDistance(metresBetween(here, place));
-  return here.source === 'home'
-    ? i18n.t('clubs.fromHome', {distance})
-    : distance;
+  return here && here.source !== 'country'
+    ? formatDistance(metresBetween(here, place))
+    : null;
 }
 
 /** Today 15:00, Sun 15:00, or Sun 14 Mar from a week ahead. */

@@ -29,7 +29,7 @@ export function ActionRow({
       label={t('event.invite')}
       icon={InviteIcon}
       variant={leadsWithInvite ? 'primary' : 'outline'}
-      className={leadsWithInvite ? 'grow' : ''}
+      className="grow"
       onPress={() => navigation.navigate('Invite', {eventId: event.id})}
     />
   );
@@ -37,7 +37,11 @@ export function ActionRow({
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-2">
       {invite}
-      {children ? <View className="grow">{children}</View> : null}
+      {children ? (
+        <View className={leadsWithInvite ? 'grow' : 'grow-[99]'}>
+          {children}
+        </View>
+      ) : null}
     </View>
   );
 }

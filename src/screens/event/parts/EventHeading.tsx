@@ -22,18 +22,20 @@ export function EventHeading(involvement: Involvement): ReactElement {
 
   return (
     <View className="gap-3">
-      <View className="flex-row flex-wrap items-center gap-1.5">
-        <Tag
-          label={t(`shared.category.${event.category}`)}
-          icon={icon}
-          fill={fill}
-        />
-        {mark && <MarkTag mark={mark} />}
-        {event.inviteOnly && (
-          <Tag label={t('event.inviteOnly')} icon={LockIcon} />
-        )}
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1 flex-row flex-wrap gap-1.5">
+          <Tag
+            label={t(`shared.category.${event.category}`)}
+            icon={icon}
+            fill={fill}
+          />
+          {mark && <MarkTag mark={mark} />}
+          {event.inviteOnly && (
+            <Tag label={t('event.inviteOnly')} icon={LockIcon} />
+          )}
+        </View>
         {canEarn && (
-          <Text variant="label" className="ml-auto">
+          <Text variant="label" className="pt-[3px]">
             {t('event.pointsOnOffer', {
               count: pointsOnOffer(event, registration?.checkInAt ?? now),
             })}

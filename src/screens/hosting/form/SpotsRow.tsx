@@ -46,10 +46,11 @@ export function SpotsRow({state}: FormPartProps): ReactElement {
               aria-invalid={Boolean(error)}
               value={field.value}
               placeholder={t('hosting.spots.any')}
-              placeholderTextColor={colors.quiet}
+              // "Any" is a value rather than a prompt.
+              placeholderTextColor={colors.ink}
               inputMode="numeric"
               selectTextOnFocus
-              className={`h-touch w-touch rounded-xl border bg-page p-0 text-center font-semibold text-[15px] text-ink ${error ? 'border-danger' : 'border-page'}`}
+              className={`h-touch w-touch rounded-xl border p-0 text-center font-semibold text-[14px] text-ink ${error ? 'border-danger' : 'border-field-edge'}`}
               onChangeText={field.onChange}
             />
           </Stepper>

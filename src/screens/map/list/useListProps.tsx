@@ -17,10 +17,9 @@ export type ListProps = Pick<
   | 'data'
   | 'renderItem'
   | keyof typeof listWindow
-  | 'ListHeaderComponent'
   | 'ListEmptyComponent'
   | 'contentContainerStyle'
->;
+> & {ListHeaderComponent: ReactElement | null};
 
 /** The same list, whether it lies in the sheet or stands alone. */
 export function useListProps(

@@ -11,7 +11,8 @@ import {metresPerPoint} from '../geometry';
 import {ClusterPin, EventPin, OwnPosition, VenuePin} from './pictures';
 import type {Spot} from './spots';
 
-const PIN_RADIUS = 20;
+/** Nearer than this, the own position's halo lies over a pin or its count. */
+const PIN_REACH = 46;
 
 const layers = {bottom: 0, venue: 1, finished: 2, event: 3, cluster: 4, top: 5};
 
@@ -75,15 +76,15 @@ export function clusterMarker({lat, lng, count}: Cluster): MapMarker {
   };
 }
 
-/** On top, unless it stands on a pin, whose taps it would take on a phone. */
+/** On top, unless it touches a pin, which it would tint and whose taps it would take. */
 export function ownMarker(
   {lat, lng}: Coordinates,
   pins: MapMarker[],
   zoom: number,
 ): MapMarker {
-  const pinRadius = PIN_RADIUS * metresPerPoint(lat, zoom);
-  const isOnPin = pins.some(
-    ({position}) => metresBetween(position, {lat, lng}) < pinRadius,
+  const reach = PIN_REACH * metresPerPoint(lat, zoom);
+  const touchesPin = pins.some(
+    ({position}) => metresBetween(position, {lat, lng}) < reach,
   );
   return {
     id: 'own',
@@ -91,6 +92,6 @@ export function ownMarker(
     label: i18n.t('map.pin.you'),
     content: <OwnPosition />,
     contentKey: 'own',
-    zIndex: isOnPin ? layers.bottom : layers.top,
+    zIndex: touchesPin ? layers.bottom : layers.top,
   };
 }

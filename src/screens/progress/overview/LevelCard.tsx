@@ -19,7 +19,7 @@ export function LevelCard({totals}: {totals: PointTotals}): ReactElement {
 
   return (
     <View className="gap-3 overflow-hidden rounded-card border border-snow/10 bg-night p-5">
-      <Glow color="iris" from="topRight" strength={0.95} />
+      <Glow color="iris" from="right" strength={1} />
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text variant="caption" tone="snow">

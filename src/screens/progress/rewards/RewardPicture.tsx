@@ -23,9 +23,9 @@ const pictures: Record<RewardImageId, {icon: Glyph; fill: Fill}> = {
   medal: {icon: MedalIcon, fill: 'sky'},
   crown: {icon: CrownIcon, fill: 'yellow'},
   ticket: {icon: TicketIcon, fill: 'yellow'},
-  bottle: {icon: BottleIcon, fill: 'skySoft'},
-  shirt: {icon: ShirtIcon, fill: 'violetSoft'},
-  coffee: {icon: CoffeeIcon, fill: 'orangeSoft'},
+  bottle: {icon: BottleIcon, fill: 'sky'},
+  shirt: {icon: ShirtIcon, fill: 'violet'},
+  coffee: {icon: CoffeeIcon, fill: 'orange'},
   gift: {icon: GiftIcon, fill: 'pink'},
 };
 
