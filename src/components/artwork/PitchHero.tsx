@@ -19,10 +19,14 @@ const players = [
   {Picture: Forward, left: 364, top: 112},
 ];
 
+/** A face, and the form's panel that lies over the picture's lower edge. */
+const ROOM_FOR_PLAYER = 76;
+
 /** The signed-out screens' picture, with the app's name. It reaches under the status bar. */
 export function PitchHero({height = 310}: {height?: number}): ReactElement {
   const {t} = useTranslation();
   const {top} = useSafeAreaInsets();
+  const inView = players.filter(each => each.top + ROOM_FOR_PLAYER <= height);
 
   return (
     <View
@@ -35,7 +39,7 @@ export function PitchHero({height = 310}: {height?: number}): ReactElement {
         style={{top: top - 8}}>
         <View style={scene}>
           <StreetPitch {...scene} />
-          {players.map(({Picture, ...position}) => (
+          {inView.map(({Picture, ...position}) => (
             <View
               key={position.left}
               className="absolute rounded-full bg-snow p-[3px]"
