@@ -1,14 +1,11 @@
-import AxeBuilder from '@axe-core/playwright';
+import {violationsInBothThemes} from './support/accessibility';
 import {linkIn} from '../test/support/web';
 import {expect, test} from './support/test';
 
 const narrow = {width: 320, height: 568};
 
 async function expectReadable(page) {
-  for (const colorScheme of ['light', 'dark']) {
-    await page.emulateMedia({colorScheme});
-    expect((await new AxeBuilder({page}).analyze()).violations).toEqual([]);
-  }
+  expect(await violationsInBothThemes(page)).toEqual([]);
   const width = await page.locator('main').evaluate(main => main.scrollWidth);
   expect(width).toBe(narrow.width);
 }

@@ -65,6 +65,7 @@ async function seed(db: Db, world: World): Promise<void> {
 export async function seedDatabase(
   databaseUrl: string,
   now: Date,
+  world: World = buildWorld(now),
 ): Promise<void> {
   const db = openDb(openPool(databaseUrl, 1));
   try {
@@ -75,9 +76,7 @@ export async function seedDatabase(
       );
     }
     await migrate(db);
-    await db
-      .transaction()
-      .execute(transaction => seed(transaction, buildWorld(now)));
+    await db.transaction().execute(transaction => seed(transaction, world));
   } finally {
     await db.destroy();
   }
