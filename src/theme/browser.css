@@ -33,7 +33,10 @@ html,
 body {
   height: 100%;
   overflow: hidden;
-  background: rgb(var(--color-hairline));
+  background:
+    radial-gradient(at 0 0, rgb(var(--color-violet-soft)), transparent 50%),
+    radial-gradient(at 100% 100%, rgb(var(--color-lime-soft)), transparent 50%),
+    rgb(var(--color-page));
   -webkit-font-smoothing: antialiased;
 }
 
@@ -44,6 +47,7 @@ body {
   max-width: theme('maxWidth.app');
   margin: 0 auto;
   overflow: clip;
+  box-shadow: 0 0 0 1px rgb(var(--color-hairline));
   background: rgb(var(--color-page));
 }
 
