@@ -24,7 +24,8 @@ export async function listPastGames({
     .innerJoin('venues', 'venues.id', 'venueId')
     .select(['events.id', 'title', 'start', 'timeZone', players.as('players')])
     .where('events.id', 'in', playedOrHosted)
-    .where(sql<boolean>`exists (select ${otherPlayers})`)
+    // OFFSET 0 has each game looked up, rather than every registration scanned.
+    .where(sql<boolean>`exists (select ${otherPlayers} offset 0)`)
     .orderBy('start', 'desc')
     .limit(limits.pastGames)
     .execute();
