@@ -1,3 +1,4 @@
+import {addHours} from 'date-fns/addHours';
 import {at, fixNear, wickerPark} from '../test/support/chicago';
 import {hostedGame} from '../test/support/scenes';
 import {button} from './support/controls';
@@ -149,7 +150,7 @@ test.describe('with no map to draw', () => {
     expect(await stored()).not.toContain('getMap');
 
     await page.route('**/api/**', route => route.abort());
-    await page.clock.setSystemTime(at('17:00'));
+    await page.clock.setSystemTime(addHours(Date.now(), 5));
     await page.reload();
 
     await expect(page.getByText('You’re offline')).toBeVisible();
