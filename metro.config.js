@@ -15,7 +15,12 @@ const svgAsComponents = {
   },
 };
 
-module.exports = withNativeWind(mergeConfig(defaults, svgAsComponents), {
+// NativeWind's output holds absolute paths, so two checkouts cannot share a cache.
+const cachePerCheckout = {cacheVersion: __dirname};
+
+const config = mergeConfig(defaults, svgAsComponents, cachePerCheckout);
+
+module.exports = withNativeWind(config, {
   input: './global.css',
   inlineRem: 16,
   // declarations.d.ts already refers to NativeWind's types.
