@@ -12,6 +12,8 @@ const onNode = {
 
 module.exports = {
   testTimeout: 30_000,
+  // A file can hold 30 connections, and a stock PostgreSQL allows 100.
+  maxWorkers: 2,
   projects: [
     {...onNode, displayName: 'rules', roots: ['<rootDir>/test/rules']},
     {...onNode, displayName: 'api', roots: ['<rootDir>/test/api']},
