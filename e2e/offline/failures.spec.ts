@@ -30,7 +30,12 @@ test('a failing server gives the banner and disables writes, until it answers ag
   const page = await openAs(await town.signUp('Maya'), `/events/${event.id}`);
   await expect(button(page, 'Register')).toBeEnabled();
 
-  await page.route('/api/**', route => route.fulfill({status: 502}));
+  // From the write on, or a read in the background could disable Register first.
+  let isFailing = false;
+  await page.route('/api/**', route => {
+    isFailing ||= route.request().url().endsWith('/registration');
+    return isFailing ? route.fulfill({status: 502}) : route.continue();
+  });
   await button(page, 'Register').click();
   await expect(banner(page)).toBeVisible();
   await expect(button(page, 'Register')).toBeDisabled();
