@@ -5,7 +5,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create table time_zones (name text primary key);
     insert into time_zones
       select name from pg_timezone_names
-      where name = 'UTC' or (name like '%/%' and name !~ '^(posix|right)/');
+      -- Not every phone knows the old aliases, such as US/Eastern.
+      where name ~ '^(UTC$|(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)/)';
     comment on table time_zones is 'The IANA names that a venue may use.';
 
     create table clubs (
