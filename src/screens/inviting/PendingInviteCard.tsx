@@ -1,65 +1,24 @@
-import {overProblem, type LinkPreview} from '@turnout/contract';
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Notice} from '../../components/feedback/Notice';
-import {Avatar} from '../../components/people/Avatar';
-import {Text} from '../../components/Text';
-import {useLinkPreview} from '../../hooks/inviting/links';
-import {useNow} from '../../hooks/useNow';
+import {lazy, Suspense, type ReactElement} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
 import {usePendingLink} from '../../store/pendingLink';
-import {joinFacts} from '../../utils/format';
-import {formatStart} from '../../utils/formatTime';
-import {problemText} from '../../utils/problemText';
+import {InviteNotice} from './opening/InviteNotice';
+
+// Its time zones and avatars would slow down every other visit to Sign-in.
+const InvitePreview = lazy(async () => ({
+  default: (await import('./opening/InvitePreview')).InvitePreview,
+}));
 
 /** Reminds someone who is not signed in yet what they came for. */
 export function PendingInviteCard(): ReactElement | null {
   const code = usePendingLink(link => link.inviteCode);
-  return code ? <Preview code={code} /> : null;
-}
-
-function Preview({code}: {code: string}): ReactElement {
-  const {t} = useTranslation();
-  const now = useNow();
-  const {data, error} = useLinkPreview(code);
-  const problem =
-    error?.status === 404 ? error : data && overProblem(data.event, now);
-
-  if (data && !problem) {
-    return <Invitation {...data} />;
+  if (!code) {
+    return null;
   }
   return (
-    <Notice
-      // As tall as the invitation, so that the form below holds still.
-      className="min-h-[80px] content-center"
-      tone={problem ? 'warning' : 'info'}
-      message={problem ? problemText(problem) : t('inviting.pending.waiting')}
-    />
-  );
-}
-
-function Invitation({from, event, venue}: LinkPreview): ReactElement {
-  const {t} = useTranslation();
-
-  return (
-    <View
-      accessible
-      className="flex-row items-center gap-3 rounded-field bg-violet-soft px-3.5 py-3">
-      <Avatar avatarId={from.avatarId} size={48} />
-      <View className="flex-1">
-        <Text variant="caption" tone="quiet">
-          {t('inviting.pending.invitedYouTo', {name: from.displayName})}
-        </Text>
-        <Text variant="label" numberOfLines={2}>
-          {event.title}
-        </Text>
-        <Text variant="caption" tone="quiet">
-          {joinFacts(
-            formatStart(event.start, venue.timeZone, useNow()),
-            venue.name,
-          )}
-        </Text>
-      </View>
-    </View>
+    <ErrorBoundary fallback={<InviteNotice />}>
+      <Suspense fallback={<InviteNotice />}>
+        <InvitePreview code={code} />
+      </Suspense>
+    </ErrorBoundary>
   );
 }
