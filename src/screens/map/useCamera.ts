@@ -1,5 +1,5 @@
 import {metresBetween, type Bounds} from '@turnout/contract';
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {startTransition, useCallback, useEffect, useRef, useState} from 'react';
 import type {MapCamera, MapHandle, MapViewProps} from '../../device/map';
 import type {Whereabouts} from '../../hooks/position';
 
@@ -60,7 +60,9 @@ export function useCamera(origin: Whereabouts): Camera {
     mapProps: {
       ref,
       initialCamera,
-      onSettle: (bounds, camera) => setViewport({...camera, bounds}),
+      // The next pan goes before redrawing the pins and the list for this one.
+      onSettle: (bounds, camera) =>
+        startTransition(() => setViewport({...camera, bounds})),
     },
     moveTo,
     stopFollowing: () => {
