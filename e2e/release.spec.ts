@@ -1,4 +1,3 @@
-import {execSync} from 'node:child_process';
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {dropDatabase} from '../dev/server/databases';
@@ -31,11 +30,6 @@ const test = base.extend({
 });
 
 test.skip(Boolean(process.env.E2E_WEB_DIR), 'These need the release build.');
-// In one worker, so that the server is built once.
-test.describe.configure({mode: 'default'});
-test.beforeAll(() => {
-  execSync('npm run --silent build:server', {stdio: 'inherit'});
-});
 
 function sourcesIn(list: string) {
   return JSON.parse(readFileSync(list, 'utf8')).sources.map(source =>

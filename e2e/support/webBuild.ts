@@ -7,6 +7,6 @@ export const webRoot = readyMade || 'dist/web';
 /** Playwright's global set-up: one release build serves the whole run. */
 export default function buildOnce() {
   if (!readyMade) {
-    execSync('npm run --silent build:web', {stdio: 'inherit'});
+    execSync('npm run --silent build', {stdio: 'inherit'});
   }
 }
