@@ -14,8 +14,8 @@ type VenueOutline = [
 
 // prettier-ignore
 const outlines = {
-  'Oz Park Court':            ['street_pitch', 41.9211, -87.6450, '640 W Webster Ave'],
-  'Emerald Lawn':             ['park',         41.9184, -87.6460, '2010 N Howe St'],
+  'Oz Park Court':            ['street_pitch', 41.9214, -87.6476, '640 W Webster Ave'],
+  'Emerald Lawn':             ['park',         41.9186, -87.6454, '2010 N Howe St'],
   'Wrightwood Hall':          ['hall',         41.9282, -87.6572, '1150 W Wrightwood Ave'],
   'Deming Street Cage':       ['street_pitch', 41.9287, -87.6452, '560 W Deming Pl'],
   'Lakeside Arena':           ['club_ground',  41.9128, -87.6532, '1720 N Sheffield Ave', 'Lakeside FBC'],
