@@ -153,7 +153,7 @@ test.describe('with no map to draw', () => {
     await page.clock.setSystemTime(addHours(Date.now(), 5));
     await page.reload();
 
-    await expect(page.getByText('You’re offline')).toBeVisible();
+    await expect(page.getByText('Showing what was saved')).toBeVisible();
     await expect(page.getByText('Pickup floorball')).toBeVisible();
   });
 });

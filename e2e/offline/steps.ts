@@ -3,7 +3,7 @@ import {expect} from '../support/test';
 
 export const lostRequests = /ERR_INTERNET_DISCONNECTED|WebSocket connection/;
 
-export const banner = (page: Page) => page.getByText('You’re offline');
+export const banner = (page: Page) => page.getByText('Showing what was saved');
 
 export const storedText = (page: Page) =>
   page.evaluate(() => JSON.stringify(localStorage));
