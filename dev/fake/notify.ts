@@ -1,4 +1,5 @@
 import {
+  invitingTypes,
   isConcerned,
   mailedTypes,
   noticedEvent,
@@ -68,5 +69,15 @@ export function tellAudience<Event extends EventRow>(
       const notice = noticeFor(placed(context, dates[0]), dates.length);
       notify(context, {userId, actorId, targetId: dates[0].id, notice});
     }
+  }
+}
+
+export function markInvitationRead(
+  {db}: Context,
+  eventId: string,
+  userId: string,
+): void {
+  for (const row of db.notifications.all({userId, targetId: eventId})) {
+    row.read ||= invitingTypes.includes(row.notice.type);
   }
 }

@@ -7,7 +7,7 @@ import {
 } from '@turnout/contract';
 import type {Context, UserContext} from './context';
 import {guestsOf, standingAt, type EventRow} from './eventRows';
-import {notifyOfEvent} from './notify';
+import {markInvitationRead, notifyOfEvent} from './notify';
 
 export function recount(context: Context, event: EventRow): void {
   event.registeredCount = guestsOf(context, event.id, 'going').length;
@@ -37,6 +37,7 @@ function acceptInvitationOf(
   });
   if (invitation && invitation.state !== 'accepted') {
     invitation.state = 'accepted';
+    markInvitationRead(context, event.id, userId);
     const {fromUserId} = invitation;
     notifyOfEvent(context, 'invite_accepted', event, fromUserId, userId);
   }

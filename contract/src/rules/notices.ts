@@ -63,3 +63,9 @@ export function cancellationNotice(
     dates,
   };
 }
+
+/** Answering an invitation counts as having read these. */
+export const invitingTypes: readonly NotificationType[] = [
+  'invite',
+  'invite_nudge',
+];

@@ -16,7 +16,7 @@ import {
   visibleEvent,
   type EventRow,
 } from '../eventRows';
-import {notifyOfEvent} from '../notify';
+import {markInvitationRead, notifyOfEvent} from '../notify';
 import {inserted, paginate, starting} from '../ordering';
 import {ownRegistration} from '../readEvent';
 import {stopWaiting, takeSeat} from '../seats';
@@ -102,6 +102,7 @@ export const invitationHandlers = {
     refuseIf(declineProblem(event, invitee, context.now));
     stopWaiting(context, event);
     invitation.state = 'declined';
+    markInvitationRead(context, event.id, context.userId);
     return invitation;
   },
 

@@ -3,6 +3,7 @@ import {sql} from 'kysely';
 import type {Context} from '../context';
 import {prepared} from '../db/prepared';
 import type {EventRow} from '../events/eventRows';
+import {markInvitationRead} from '../notifications/inbox';
 import {notifyOfEvent} from '../notifications/notify';
 
 // Everything here needs the event to be locked.
@@ -48,6 +49,7 @@ export async function acceptInvitationOf(
     .returning('fromUserId')
     .executeTakeFirst();
   if (accepted) {
+    await markInvitationRead(context, event.id, userId);
     await notifyOfEvent(context, 'invite_accepted', event, {
       userId: accepted.fromUserId,
       actorId: userId,

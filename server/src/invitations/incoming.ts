@@ -13,6 +13,7 @@ import type {UserContext} from '../context';
 import {listedEventJson, personJson} from '../db/json';
 import {eventStartSeconds, paginate} from '../db/paginate';
 import type {Reply} from '../http/Route';
+import {markInvitationRead} from '../notifications/inbox';
 import {
   invitationColumns,
   lockInvitation,
@@ -70,6 +71,7 @@ export async function declineInvitation(
   const {invitation, event} = await lockIncoming(context, params.id);
   refuseIf(declineProblem(event, event.standing, context.now));
   await stopWaiting(context, event);
+  await markInvitationRead(context, event.id, context.userId);
   await context.db
     .updateTable('invitations')
     .set({state: 'declined'})

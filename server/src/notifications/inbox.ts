@@ -1,11 +1,12 @@
 import {
   celebratedTypes,
+  invitingTypes,
   refuse,
   wholeList,
   type ParsedInput,
 } from '@turnout/contract';
 import {sql} from 'kysely';
-import type {UserContext} from '../context';
+import type {Context, UserContext} from '../context';
 import {rowCount} from '../db/expressions';
 import {paginate} from '../db/paginate';
 import type {Reply} from '../http/Route';
@@ -65,5 +66,18 @@ export async function markAllRead({db, userId}: UserContext): Promise<void> {
     .updateTable('notifications')
     .set({read: true})
     .where(eb => eb.and({userId, read: false}))
+    .execute();
+}
+
+export async function markInvitationRead(
+  {db}: Context,
+  eventId: string,
+  userId: string,
+): Promise<void> {
+  await db
+    .updateTable('notifications')
+    .set({read: true})
+    .where(eb => eb.and({userId, targetId: eventId}))
+    .where('type', 'in', invitingTypes)
     .execute();
 }

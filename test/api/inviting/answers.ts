@@ -25,6 +25,21 @@ export function answers(town: Town) {
     ]);
   });
 
+  test.each(['acceptInvitation', 'declineInvitation'])(
+    '%s marks the invitation read, and no other news of the event',
+    async name => {
+      const {ana, host, event, invitation} = await invited();
+      await host.on(event, 'announce', {text: 'Bring a light shirt'});
+
+      await ana.on(invitation, name);
+
+      expect(await ana.list('listNotifications')).toMatchObject([
+        {type: 'announcement', read: false},
+        {type: 'invite', read: true},
+      ]);
+    },
+  );
+
   test('registering directly accepts the invitation', async () => {
     const {ana, event} = await invited();
 
