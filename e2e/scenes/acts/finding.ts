@@ -12,7 +12,7 @@ export const map: Act = {
   options: {withMap: true},
   scenes: {
     'opening':  [startAs(player.name, '/'), see(/\d activities in view/)],
-    'chooser':  [press(/ more place, /), see('See the calendar')],
+    'chooser':  [press(/^Oz Park Court, /), see('See the calendar')],
     'dates':    [closeSheet, press(/Next 7 days/), see('When?')],
     'past':     [closeSheet, press('Hide past')],
     'raised':   [press('Show the list')],
