@@ -36,6 +36,8 @@ export function ActivityList({
       rows={activities.data?.filter(each => isPast || !isLive(each))}
       keyExtractor={({event}) => event.id}
       renderItem={({item}) => <Row activity={item} />}
+      // These cards are tall: four fill the screen.
+      initialNumToRender={4}
       ListHeaderComponent={header}
       contentContainerStyle={{paddingBottom: useTabBarRoom()}}
       empty={
