@@ -31,11 +31,13 @@ test('the fake fires each of the user’s own notifications, as the list has the
   const {host, event} = await hostedGame(town);
 
   await host.invite(event, [ana]);
+  const invites = await ana.notifications();
   await ana.on(event, 'register');
   await town.moveTo(at('17:45'));
+  const reminders = await ana.notifications('reminder');
 
   expect(heard).toMatchObject([{type: 'invite'}, {type: 'reminder'}]);
-  expect(heard).toEqual((await ana.notifications()).reverse());
+  expect(heard).toEqual([...invites, ...reminders]);
 });
 
 test('a device hears only whoever is signed in, and only while it listens', async () => {
