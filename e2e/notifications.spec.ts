@@ -14,7 +14,6 @@ test('notifications are grouped by day, and marked read by a tap, singly or all 
     start: at('18:00', '2027-03-05'),
   });
   await host.invite(event, [maya]);
-  await answer(maya, event, 'accept');
   await town.moveTo(at('09:00', '2027-03-02'));
   await host.on(event, 'editEvent', {start: at('19:00', '2027-03-05')});
   await host.on(event, 'announce', {text: 'Bring a stick'});
